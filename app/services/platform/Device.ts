@@ -1,0 +1,17 @@
+export interface Device {
+  appVersion: string;
+  /** Returns the user's preferred BCP 47 language tags, most preferred first. */
+  getLanguageTags(): string[];
+  /** Returns the ISO 3166-1 alpha-2 code of the device's region setting. */
+  getRegionCode(): string;
+  /** Returns the layout direction that the running process started with. */
+  isRightToLeft(): boolean;
+  /** Stores the layout direction and restarts the app, which is when it takes effect. */
+  restartWithDirection(isRightToLeft: boolean): Promise<void>;
+  /** Colours the root view and the system navigation bar. */
+  setSystemColors(backgroundColor: string, isDark: boolean): void;
+  hideLaunchScreen(): Promise<void>;
+  openAppSettings(): Promise<void>;
+  playLightHaptic(): void;
+  createUuid(): string;
+}
