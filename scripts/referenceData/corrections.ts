@@ -1,0 +1,161 @@
+// Every difference between the sources and the generated country, city and site data.
+// The outlines and regions have their own table in outlines/.
+import type {Locale} from '../../app/domain/locales';
+import type {Continent} from '../../app/domain/places';
+
+/** UN observer states, which count toward the 195 with the 193 members. */
+export const OBSERVER_STATES = ['PS', 'VA'];
+
+export const DISPUTED_TERRITORIES = ['EH', 'TW', 'XA', 'XC', 'XK', 'XS'];
+
+/** UN M49 assigns these subantarctic territories to the nearest continent. */
+export const ANTARCTIC_TERRITORIES = ['AQ', 'BV', 'GS', 'HM', 'TF'];
+
+interface AddedTerritory {
+  continent: Continent;
+  capital: string;
+  areaKm2: number;
+  population: number;
+  neighbours: string[];
+  names: Record<Locale, string>;
+}
+
+/**
+ * Territories with no ISO 3166 code, which neither CLDR nor world-countries lists.
+ * The figures are rounded estimates. The names follow Natural Earth, apart from
+ * its Polish "Somalia" and its Indonesian and Korean "Northern Cyprus".
+ */
+export const ADDED_TERRITORIES: Record<string, AddedTerritory> = {
+  XA: {
+    continent: 'AS',
+    capital: 'Sukhumi',
+    areaKm2: 8665,
+    population: 244_000,
+    neighbours: ['GE', 'RU'],
+    names: {
+      en: 'Abkhazia',
+      es: 'Abjasia',
+      fr: 'Abkhazie',
+      de: 'Abchasien',
+      it: 'Abcasia',
+      pt: 'Abecásia',
+      nl: 'Abchazië',
+      pl: 'Abchazja',
+      ru: 'Абхазия',
+      uk: 'Абхазія',
+      tr: 'Abhazya',
+      ar: 'أبخازيا',
+      hi: 'अबख़ाज़िया',
+      id: 'Abkhazia',
+      ja: 'アブハジア',
+      ko: '압하지야',
+      zh: '阿布哈兹',
+    },
+  },
+  XC: {
+    continent: 'AS',
+    capital: 'North Nicosia',
+    areaKm2: 3355,
+    population: 380_000,
+    neighbours: ['CY'],
+    names: {
+      en: 'Northern Cyprus',
+      es: 'Chipre del Norte',
+      fr: 'Chypre du Nord',
+      de: 'Nordzypern',
+      it: 'Cipro del Nord',
+      pt: 'Chipre do Norte',
+      nl: 'Noord-Cyprus',
+      pl: 'Cypr Północny',
+      ru: 'Северный Кипр',
+      uk: 'Північний Кіпр',
+      tr: 'Kuzey Kıbrıs',
+      ar: 'شمال قبرص',
+      hi: 'उत्तरी साइप्रस',
+      id: 'Siprus Utara',
+      ja: '北キプロス',
+      ko: '북키프로스',
+      zh: '北塞浦路斯',
+    },
+  },
+  XS: {
+    continent: 'AF',
+    capital: 'Hargeisa',
+    areaKm2: 176_120,
+    population: 6_200_000,
+    neighbours: ['DJ', 'ET', 'SO'],
+    names: {
+      en: 'Somaliland',
+      es: 'Somalilandia',
+      fr: 'Somaliland',
+      de: 'Somaliland',
+      it: 'Somaliland',
+      pt: 'Somalilândia',
+      nl: 'Somaliland',
+      pl: 'Somaliland',
+      ru: 'Сомалиленд',
+      uk: 'Сомаліленд',
+      tr: 'Somaliland',
+      ar: 'أرض الصومال',
+      hi: 'सोमालीलैंड',
+      id: 'Somaliland',
+      ja: 'ソマリランド',
+      ko: '소말릴란드',
+      zh: '索马里兰',
+    },
+  },
+};
+
+/** Replaces fields of world-countries. Of several capitals (South Africa), the first is used. */
+export const COUNTRY_OVERRIDES: Record<
+  string,
+  {areaKm2?: number; capital?: string | null; neighbours?: string[]} | undefined
+> = {
+  // The source's capital is a historical name of the city centre.
+  HK: {capital: null},
+  // The source lists India, with which there is no land border.
+  LK: {neighbours: []},
+  // The source uses dated or rare spellings.
+  MN: {capital: 'Ulaanbaatar'},
+  PF: {capital: 'Papeete'},
+  US: {capital: 'Washington, D.C.'},
+  // The source's area is -1.
+  SJ: {areaKm2: 61_399},
+};
+
+/** CLDR's default names for these are long official forms ("Hong Kong SAR China"). */
+export const SHORT_NAME_COUNTRIES = ['HK', 'MM', 'MO', 'PS'];
+
+/** Common names that neither CLDR nor world-countries lists. */
+export const COUNTRY_ALIASES: Record<string, string[] | undefined> = {
+  AE: ['UAE'],
+  BQ: ['Bonaire', 'Saba', 'Sint Eustatius'],
+  BS: ['The Bahamas', 'Bahamas, The'],
+  CD: [
+    'DRC',
+    'Democratic Republic of the Congo',
+    'Congo, Democratic Republic of the',
+    'Zaire',
+  ],
+  CG: ['Congo', 'Congo, Republic of the'],
+  GB: ['Britain', 'England', 'Scotland', 'Wales', 'Northern Ireland'],
+  GM: ['The Gambia', 'Gambia, The'],
+  KP: ['Korea, North'],
+  KR: ['Korea, South', 'Korea'],
+  MK: ['Macedonia'],
+  MM: ['Burma'],
+  NL: ['Holland'],
+  PF: ['Tahiti'],
+  SJ: ['Svalbard'],
+  US: ['USA', 'America'],
+  VA: ['Holy See', 'Vatican'],
+  XC: ['North Cyprus', 'Turkish Republic of Northern Cyprus'],
+};
+
+/** Codes in common use for Kosovo, which world-countries calls UNK. */
+export const ADDED_ISO3_CODES = {XKX: 'XK', XKK: 'XK'};
+
+/** country-flag-icons has no flag of Somaliland. This one omits the inscription. */
+export const ADDED_FLAGS: Record<string, string | undefined> = {
+  XS: '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 513 342"><path fill="#FFF" d="M0 0h513v342H0z"/><path fill="#006D21" d="M0 0h513v114H0z"/><path fill="#DF0000" d="M0 228h513v114H0z"/><path d="m256.5 126 29.4 90.5-77-55.9h95.2l-77 55.9z"/></svg>',
+};
