@@ -1,0 +1,6 @@
+import {createNodeDatabaseDriver} from './nodeDatabaseDriver';
+import {describeSqlDatabaseContract} from './sqlDatabaseContract';
+
+describeSqlDatabaseContract('better-sqlite3', () =>
+  createNodeDatabaseDriver().openUserDatabase(),
+);

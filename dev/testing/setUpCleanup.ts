@@ -1,0 +1,3 @@
+import {runCleanupTasks} from './cleanupTasks';
+
+afterEach(runCleanupTasks);
