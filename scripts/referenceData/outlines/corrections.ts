@@ -1,0 +1,167 @@
+import type {Locale} from '../../../app/domain/locales';
+import type {RegionType} from '../../../app/domain/places';
+
+/** Country codes by `gu_a3`, where `iso_a2` is `-1` or names the administering state. */
+export const COUNTRY_BY_MAP_UNIT: Readonly<Record<string, string>> = {
+  // Disputed territories without an ISO code.
+  CYN: 'XC',
+  SOL: 'XS',
+  // Territories that are marked on their own.
+  BVT: 'BV',
+  CCK: 'CC',
+  CXR: 'CX',
+  GLP: 'GP',
+  GUF: 'GF',
+  MTQ: 'MQ',
+  MYT: 'YT',
+  NSV: 'SJ',
+  REU: 'RE',
+  // Leases, bases and uninhabited land, which would otherwise be holes in the map.
+  CLP: 'FR',
+  CSI: 'AU',
+  ESB: 'CY',
+  KAB: 'KZ',
+  KAS: 'IN',
+  USG: 'CU',
+  WSB: 'CY',
+};
+
+/** The Spratly Islands: reefs with six claimants and no country code. */
+export const OMITTED_MAP_UNITS: readonly string[] = ['PGA'];
+
+/** Country codes by `iso_3166_2`. */
+export const COUNTRY_BY_SUBDIVISION: Readonly<Record<string, string>> = {
+  'GE-AB': 'XA',
+  'MA-16': 'EH',
+  'NL-BQ1': 'BQ',
+  'NL-BQ2': 'BQ',
+  'NL-BQ3': 'BQ',
+  // Crimea and Sevastopol have `iso_a2` RU.
+  'UA-40': 'UA',
+  'UA-43': 'UA',
+};
+
+/** Region ids by `adm1_code`, where `iso_3166_2` is wrong or repeats. */
+export const REGION_BY_FEATURE: Readonly<Record<string, string>> = {
+  'AFG-1753': 'AF-DAY',
+  'AFG-1769': 'AF-PAN',
+  'COL-1399': 'CO-DC',
+  'HRV-1604': 'HR-11',
+  'IRN-5490': 'IR-32',
+  'LAO-3283': 'LA-VT',
+  'MOZ-5854': 'MZ-MPM',
+  'PER-587': 'PE-LMA',
+  'RUS-2364': 'RU-MOS',
+  'RUS-2365': 'RU-MOW',
+  'SLB-3507': 'SB-WE',
+};
+
+/** Region ids by `iso_3166_2`, for placeholders and for divisions that belong to a larger one. */
+export const REGION_BY_SUBDIVISION: Readonly<Record<string, string>> = {
+  '-99-X06~': 'IN-LA',
+  '-99-X13~': 'CU-14',
+  '-99-X16~': 'CY-03',
+  '-99-X17~': 'CY-02',
+  'AU-X03~': 'AU-TAS',
+  'BS-X01~': 'BS-NP',
+  'ES-ML': 'ES-ML',
+  'IS-0': 'IS-1',
+  'LR-X1~': 'LR-GP',
+  'LR-X2~': 'LR-RG',
+  'TJ-X01~': 'TJ-RA',
+  // Norway's county mergers of 2018 and 2020 that are still in force.
+  'NO-04': 'NO-34',
+  'NO-05': 'NO-34',
+  'NO-09': 'NO-42',
+  'NO-10': 'NO-42',
+  'NO-12': 'NO-46',
+  'NO-14': 'NO-46',
+  'NO-16': 'NO-50',
+  'NO-17': 'NO-50',
+  // Hungary's cities with county rights, each in the county around it.
+  'HU-BC': 'HU-BE',
+  'HU-DE': 'HU-HB',
+  'HU-DU': 'HU-FE',
+  'HU-ED': 'HU-PE',
+  'HU-EG': 'HU-HE',
+  'HU-GY': 'HU-GS',
+  'HU-HV': 'HU-CS',
+  'HU-KM': 'HU-BK',
+  'HU-KV': 'HU-SO',
+  'HU-MI': 'HU-BZ',
+  'HU-NK': 'HU-ZA',
+  'HU-NY': 'HU-SZ',
+  'HU-PS': 'HU-BA',
+  'HU-SD': 'HU-CS',
+  'HU-SF': 'HU-FE',
+  'HU-SH': 'HU-VA',
+  'HU-SK': 'HU-JN',
+  'HU-SN': 'HU-GS',
+  'HU-SS': 'HU-TO',
+  'HU-ST': 'HU-NO',
+  'HU-TB': 'HU-KE',
+  'HU-VM': 'HU-VE',
+  'HU-ZE': 'HU-ZA',
+};
+
+/** Region ids by `region_cod` in Spain, where it differs from ISO 3166-2, and by `gu_a3` in the UK. */
+export const REGION_BY_GROUP: Readonly<Record<string, string>> = {
+  'ES.LO': 'ES-RI',
+  'ES.MU': 'ES-MC',
+  'ES.NA': 'ES-NC',
+  'ES.PM': 'ES-IB',
+  ENG: 'GB-ENG',
+  NIR: 'GB-NIR',
+  SCT: 'GB-SCT',
+  WLS: 'GB-WLS',
+};
+
+/** Names that are missing, ambiguous or not the usual ones in CLDR and Natural Earth. */
+export const REGION_NAME_CORRECTIONS: Readonly<
+  Record<string, Partial<Record<Locale, string>>>
+> = {
+  'CZ-PL': {en: 'Plzeň'},
+  'ES-CN': {es: 'Canarias'},
+  'ES-MC': {en: 'Murcia'},
+  'ES-MD': {en: 'Madrid'},
+  'ES-NC': {en: 'Navarre', es: 'Navarra'},
+  'ES-VC': {es: 'Comunidad Valenciana'},
+  'FR-NOR': {en: 'Normandy'},
+  'IT-75': {it: 'Puglia'},
+  'IT-82': {it: 'Sicilia'},
+  'MX-DIF': {en: 'Mexico City'},
+  'RU-MOS': {en: 'Moscow Oblast'},
+  'TW-CYI': {en: 'Chiayi'},
+  'TW-CYQ': {en: 'Chiayi County'},
+  'UA-32': {en: 'Kyiv Oblast'},
+  'UA-43': {en: 'Crimea'},
+  'UA-51': {en: 'Odesa'},
+  'US-DC': {en: 'Washington, D.C.'},
+};
+
+/** The countries whose English region names in CLDR are folk names, such as "Odeshchyna". */
+export const COUNTRIES_WITHOUT_CLDR_NAMES: readonly string[] = ['UA'];
+
+/** Types that Natural Earth's `type_en` has wrong. */
+export const REGION_TYPE_CORRECTIONS: Readonly<Record<string, RegionType>> = {
+  'KR-46': 'province',
+  'KR-47': 'province',
+  'KR-50': 'municipality',
+};
+
+/**
+ * The Moroccan regions that extend into Western Sahara, each with the two `[lon, lat]`
+ * vertices at which its outline meets the border at 27°40′ N.
+ */
+export const WESTERN_SAHARA_CUTS: Readonly<
+  Record<string, readonly [start: number[], end: number[]]>
+> = {
+  'MA-14': [
+    [-11.813, 27.662],
+    [-8.817, 27.6615],
+  ],
+  'MA-15': [
+    [-11.813, 27.662],
+    [-13.178, 27.663],
+  ],
+};
