@@ -146,8 +146,11 @@ test.each([
   ['Europe/Berlin', '2025-03-29', '2025-03-31'],
   ['America/Sao_Paulo', '2018-11-03', '2018-11-05'],
   ['Pacific/Apia', '2011-12-29', '2011-12-31'],
-])('countDays ignores the clock change in %s', (timeZone, startDate, endDate) => {
-  const expression = `dates.countDays(${JSON.stringify({startDate, endDate})})`;
+])(
+  'countDays ignores the clock change in %s',
+  (timeZone, startDate, endDate) => {
+    const expression = `dates.countDays(${JSON.stringify({startDate, endDate})})`;
 
-  expect(evaluateInTimeZone(timeZone, expression)).toBe(3);
-});
+    expect(evaluateInTimeZone(timeZone, expression)).toBe(3);
+  },
+);
