@@ -28,6 +28,11 @@ export function loadRegionNames(): Record<
   return require('../../../assets/generated/outlines/regionNames.json');
 }
 
+/** Returns region ids by HASC code. */
+export function loadHascCodes(): Record<string, string | undefined> {
+  return require('../../../assets/generated/outlines/hascCodes.json');
+}
+
 /** Returns the polygons of each country and region, by id. The world level has no regions. */
 export function loadEncodedPolygons(
   level: DetailLevel,

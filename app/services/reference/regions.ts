@@ -1,7 +1,11 @@
 import type {RegionMetadata} from '../../domain/geometry/outline';
 import type {Locale} from '../../domain/locales';
 import type {Region} from '../../domain/places';
-import {loadRegionMetadata, loadRegionNames} from './outlineAssets';
+import {
+  loadHascCodes,
+  loadRegionMetadata,
+  loadRegionNames,
+} from './outlineAssets';
 
 /** Returns the regions of `countryIso2` sorted by name, or an empty list if it has none. */
 export function getRegions(countryIso2: string, locale: Locale): Region[] {
@@ -16,6 +20,11 @@ export function getRegion(id: string, locale: Locale): Region | undefined {
     region => region.id === id,
   );
   return metadata && createRegion(metadata, locale);
+}
+
+/** Returns the region that is or contains the division with the HASC `code`, such as "US.CA". */
+export function getRegionIdForHascCode(code: string): string | undefined {
+  return loadHascCodes()[code];
 }
 
 export function getRegionCountryIso2(regionId: string): string {

@@ -57,6 +57,7 @@ export function buildOutlines(outputDirectory: string): OutlineBuildResult {
   writeJson('countries', countries);
   writeJson('regions', regions);
   writeJson('regionNames', buildRegionNames(divisionsByRegion));
+  writeJson('hascCodes', indexHascCodes(divisions));
   for (const level of DETAIL_LEVELS) {
     writeJson(level, encodeShapes(shapes[level]));
   }
@@ -125,6 +126,24 @@ function describeRegions(
     });
   }
   return regionsByCountry;
+}
+
+/** Returns the region id of each HASC code that names land in exactly one region. */
+function indexHascCodes(
+  divisions: readonly Division[],
+): Record<string, string> {
+  const regionIdsByCode = new Map<string, Set<string>>();
+  for (const {properties, regionId} of divisions) {
+    if (regionId !== null && properties.code_hasc !== '') {
+      const regionIds = regionIdsByCode.get(properties.code_hasc) ?? new Set();
+      regionIdsByCode.set(properties.code_hasc, regionIds.add(regionId));
+    }
+  }
+  return Object.fromEntries(
+    [...regionIdsByCode]
+      .filter(([, regionIds]) => regionIds.size === 1)
+      .map(([code, [regionId]]) => [code, regionId]),
+  );
 }
 
 function encodeShapes(

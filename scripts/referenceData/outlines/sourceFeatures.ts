@@ -7,6 +7,7 @@ const EXPECTED_FEATURE_COUNT = 4596;
 
 const propertiesSchema = v.object({
   adm1_code: v.string(),
+  code_hasc: v.string(),
   iso_3166_2: v.string(),
   iso_a2: v.string(),
   gu_a3: v.string(),
