@@ -120,7 +120,10 @@ function foldWithSourceRanges(text: string): FoldedText {
 
 /** Returns `text` in lowercase without accents or apostrophes, with one space between words. */
 export function foldText(text: string): string {
-  return foldWithSourceRanges(text).value;
+  const foldedText = /^[a-z0-9 ]*$/i.test(text)
+    ? text.toLowerCase()
+    : Array.from(text, foldCharacter).join('');
+  return foldedText.replace(/ +/g, ' ').trim();
 }
 
 /** Returns the folded `text` from each word onward. The first key is the whole text. */

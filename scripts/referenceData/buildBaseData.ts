@@ -1,5 +1,9 @@
+import Database from 'better-sqlite3';
+import {rmSync} from 'node:fs';
 import path from 'node:path';
 import {LOCALES} from '../../app/domain/locales';
+import {readCities} from './cities';
+import {writeCityTables} from './cityTables';
 import {
   createCountryFacts,
   mapIso3ToIso2,
@@ -8,13 +12,19 @@ import {
 import {createCountryNames} from './countryNames';
 import {writeJson} from './files';
 import {createFlags} from './flags';
+import {validateCities, validateCountries} from './validation';
 
-export function buildBaseData(outputDirectory: string): void {
+/** Builds everything that comes from packages: the JSON assets, and the city tables at `cityDatabasePath`. */
+export function buildBaseData(
+  outputDirectory: string,
+  cityDatabasePath: string,
+): void {
   const sourceCountries = readSourceCountries();
-  const countries = createCountryFacts(sourceCountries).map(facts => ({
-    ...facts,
-    hasRegions: false,
-  }));
+  const countryFacts = createCountryFacts(sourceCountries);
+  validateCountries(countryFacts);
+  const countryIso2s = countryFacts.map(({iso2}) => iso2);
+
+  const countries = countryFacts.map(facts => ({...facts, hasRegions: false}));
   writeJson(path.join(outputDirectory, 'countries.json'), countries);
   writeJson(
     path.join(outputDirectory, 'iso3Codes.json'),
@@ -22,7 +32,7 @@ export function buildBaseData(outputDirectory: string): void {
   );
   writeJson(
     path.join(outputDirectory, 'flags.json'),
-    createFlags(countries.map(({iso2}) => iso2)),
+    createFlags(countryIso2s),
   );
   for (const locale of LOCALES) {
     writeJson(
@@ -30,4 +40,15 @@ export function buildBaseData(outputDirectory: string): void {
       createCountryNames(countries, sourceCountries, locale),
     );
   }
+
+  const cities = readCities(() => undefined);
+  validateCities(
+    cities,
+    countries.filter(({iso2}) => !['XA', 'XC', 'XS'].includes(iso2)),
+  );
+  const database = new Database(':memory:');
+  writeCityTables(database, cities);
+  rmSync(cityDatabasePath, {force: true});
+  database.prepare('VACUUM INTO ?').run(cityDatabasePath);
+  database.close();
 }

@@ -1,5 +1,9 @@
-import path from 'node:path';
-import {buildBaseData} from './buildBaseData';
-import {PROJECT_DIRECTORY} from './files';
+import {buildReferenceData, UnescoExportError} from './buildReferenceData';
 
-buildBaseData(path.join(PROJECT_DIRECTORY, 'assets/generated'));
+buildReferenceData().then(
+  () => console.log('The reference data in assets/generated is up to date.'),
+  error => {
+    console.error(error instanceof UnescoExportError ? error.message : error);
+    process.exitCode = 1;
+  },
+);

@@ -159,3 +159,42 @@ export const ADDED_ISO3_CODES = {XKX: 'XK', XKK: 'XK'};
 export const ADDED_FLAGS: Record<string, string | undefined> = {
   XS: '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 513 342"><path fill="#FFF" d="M0 0h513v342H0z"/><path fill="#006D21" d="M0 0h513v114H0z"/><path fill="#DF0000" d="M0 228h513v114H0z"/><path d="m256.5 126 29.4 90.5-77-55.9h95.2l-77 55.9z"/></svg>',
 };
+
+/** GeoNames feature codes of districts and of historical, abandoned or destroyed places. */
+export const EXCLUDED_FEATURE_CODES = ['PPLX', 'PPLH', 'PPLQ', 'PPLW', 'PPLCH'];
+
+/** GeoNames gives the cities of the added territories these codes, so the outlines decide. */
+export const RECODED_COUNTRIES = ['CY', 'GE', 'SO'];
+
+/**
+ * Alternate names that are left out: airport and port codes ("PAR"), and automatic
+ * transliterations, which start in lowercase ("ba li").
+ */
+export const EXCLUDED_ALTERNATE_NAME_PATTERN = /^[A-Z]{3,5}$|^[a-z]/;
+
+/** Abbreviations that travellers use and that the pattern above would exclude. */
+export const CITY_ABBREVIATIONS = ['CDMX', 'HCMC', 'NYC'];
+
+/** UNESCO codes a site by its state only. These sites are also listed under a territory. */
+export const ADDED_SITE_COUNTRIES: Record<number, string[] | undefined> = {
+  148: ['IL', 'PS'], // Old City of Jerusalem, which has no code
+  266: ['PR'], // La Fortaleza and San Juan
+  487: ['PN'], // Henderson Island
+  577: ['HM'], // Heard and McDonald Islands
+  724: ['XK'], // Medieval Monuments in Kosovo
+  740: ['SH'], // Gough and Inaccessible Islands
+  819: ['CW'], // Willemstad
+  983: ['BM'], // St George
+  1110: ['MO'], // Historic Centre of Macao
+  1115: ['NC'], // Lagoons of New Caledonia
+  1149: ['GL'], // Ilulissat Icefjord
+  1306: ['NF'], // Australian Convict Sites
+  1317: ['RE'], // Pitons, cirques and remparts
+  1500: ['GI'], // Gorham's Cave
+  1529: ['PF'], // Taputapuātea
+  1536: ['GL'], // Kujataa
+  1557: ['GL'], // Aasivissuit – Nipisat
+  1603: ['TF'], // French Austral Lands and Seas
+  1657: ['MQ'], // Mount Pelée
+  1707: ['PF'], // Marquesas Islands
+};

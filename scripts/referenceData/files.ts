@@ -1,4 +1,4 @@
-import {mkdirSync, readFileSync, writeFileSync} from 'node:fs';
+import {mkdirSync, readdirSync, readFileSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import * as v from 'valibot';
 
@@ -39,4 +39,17 @@ export function readPackageJson<Schema extends v.GenericSchema>(
 export function writeJson(filePath: string, value: unknown): void {
   mkdirSync(path.dirname(filePath), {recursive: true});
   writeFileSync(filePath, JSON.stringify(value));
+}
+
+/** Returns the paths of the files under `directory`, at any depth, in sorted order. */
+export function listFiles(directory: string): string[] {
+  return readdirSync(directory, {recursive: true, withFileTypes: true})
+    .filter(entry => entry.isFile())
+    .map(entry => path.join(entry.parentPath, entry.name))
+    .sort();
+}
+
+/** Reads a file that this build wrote, without validation. */
+export function readJson<Value>(filePath: string): Value {
+  return JSON.parse(readFileSync(filePath, 'utf8'));
 }
