@@ -12,7 +12,12 @@ import {
 import {createCountryNames} from './countryNames';
 import {writeJson} from './files';
 import {createFlags} from './flags';
-import {validateCities, validateCountries} from './validation';
+import {buildOutlines} from './outlines/buildOutlines';
+import {
+  validateCities,
+  validateCountries,
+  validateOutlines,
+} from './validation';
 
 /** Builds everything that comes from packages: the JSON assets, and the city tables at `cityDatabasePath`. */
 export function buildBaseData(
@@ -24,7 +29,13 @@ export function buildBaseData(
   validateCountries(countryFacts);
   const countryIso2s = countryFacts.map(({iso2}) => iso2);
 
-  const countries = countryFacts.map(facts => ({...facts, hasRegions: false}));
+  const outlines = buildOutlines(outputDirectory);
+  validateOutlines(outlines.countryIso2s, countryIso2s);
+
+  const countries = countryFacts.map(facts => ({
+    ...facts,
+    hasRegions: outlines.countryIso2sWithRegions.has(facts.iso2),
+  }));
   writeJson(path.join(outputDirectory, 'countries.json'), countries);
   writeJson(
     path.join(outputDirectory, 'iso3Codes.json'),
@@ -41,11 +52,8 @@ export function buildBaseData(
     );
   }
 
-  const cities = readCities(() => undefined);
-  validateCities(
-    cities,
-    countries.filter(({iso2}) => !['XA', 'XC', 'XS'].includes(iso2)),
-  );
+  const cities = readCities(outlines.findUserAssignedIso2);
+  validateCities(cities, countries);
   const database = new Database(':memory:');
   writeCityTables(database, cities);
   rmSync(cityDatabasePath, {force: true});

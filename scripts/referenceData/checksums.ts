@@ -6,7 +6,12 @@ import {listFiles, PROJECT_DIRECTORY} from './files';
 /** The lock file pins the source packages. The rest is the code that the build runs. */
 const INPUT_FILES = [
   'package-lock.json',
-  'app/domain/citySearch.ts',
+  'app/domain/cityIndex.ts',
+  'app/domain/geometry/bounds.ts',
+  'app/domain/geometry/outline.ts',
+  'app/domain/geometry/projection.ts',
+  'app/domain/geometry/ring.ts',
+  'app/domain/geometry/ringEncoding.ts',
   'app/domain/locales.ts',
   'app/domain/places.ts',
   'app/domain/textSearch.ts',

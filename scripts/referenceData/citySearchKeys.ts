@@ -2,7 +2,7 @@ import {
   isShortPrefix,
   MAX_CITY_MATCH_COUNT,
   SHORT_PREFIX_LENGTH,
-} from '../../app/domain/citySearch';
+} from '../../app/domain/cityIndex';
 import {foldText, getSearchKeys} from '../../app/domain/textSearch';
 import type {SourceCity} from './cities';
 import {DISPUTED_TERRITORIES} from './corrections';

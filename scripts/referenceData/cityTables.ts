@@ -1,5 +1,8 @@
 import type {Database} from 'better-sqlite3';
-import {SPELLING_SEPARATOR} from '../../app/domain/citySearch';
+import {
+  COORDINATE_UNITS_PER_DEGREE,
+  SPELLING_SEPARATOR,
+} from '../../app/domain/cityIndex';
 import type {SourceCity} from './cities';
 import {
   type CitySearchKey,
@@ -30,8 +33,8 @@ function writeCities(database: Database, cities: readonly SourceCity[]): void {
       ascii_name TEXT, -- NULL if equal to name
       country_iso2 TEXT NOT NULL,
       admin1_id INTEGER REFERENCES admin1_names,
-      lat REAL NOT NULL,
-      lon REAL NOT NULL,
+      lat INTEGER NOT NULL,
+      lon INTEGER NOT NULL,
       population INTEGER NOT NULL
     );
     CREATE INDEX cities_by_country ON cities (country_iso2)`);
@@ -46,8 +49,8 @@ function writeCities(database: Database, cities: readonly SourceCity[]): void {
       city.asciiName === city.name ? null : city.asciiName,
       city.countryIso2,
       admin1Ids.get(city.admin1) ?? null,
-      city.lat,
-      city.lon,
+      Math.round(city.lat * COORDINATE_UNITS_PER_DEGREE),
+      Math.round(city.lon * COORDINATE_UNITS_PER_DEGREE),
       city.population,
     ),
   );

@@ -167,13 +167,24 @@ export const EXCLUDED_FEATURE_CODES = ['PPLX', 'PPLH', 'PPLQ', 'PPLW', 'PPLCH'];
 export const RECODED_COUNTRIES = ['CY', 'GE', 'SO'];
 
 /**
- * Alternate names that are left out: airport and port codes ("PAR"), and automatic
- * transliterations, which start in lowercase ("ba li").
+ * Alternate names that are left out: airport and port codes ("PAR"), two-letter
+ * syllables ("Pa" for Chongqing), and automatic transliterations, which start in
+ * lowercase ("ba li").
  */
-export const EXCLUDED_ALTERNATE_NAME_PATTERN = /^[A-Z]{3,5}$|^[a-z]/;
+export const EXCLUDED_ALTERNATE_NAME_PATTERN =
+  /^[A-Z]{3,5}$|^[A-Za-z]{2}$|^[a-z]/;
 
 /** Abbreviations that travellers use and that the pattern above would exclude. */
-export const CITY_ABBREVIATIONS = ['CDMX', 'HCMC', 'NYC'];
+export const CITY_ABBREVIATIONS = [
+  'CDMX',
+  'DC',
+  'HCMC',
+  'KL',
+  'LA',
+  'NY',
+  'NYC',
+  'SF',
+];
 
 /** UNESCO codes a site by its state only. These sites are also listed under a territory. */
 export const ADDED_SITE_COUNTRIES: Record<number, string[] | undefined> = {

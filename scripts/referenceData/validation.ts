@@ -49,6 +49,13 @@ export function validateCountries(countries: readonly CountryFacts[]): void {
   }
 }
 
+export function validateOutlines(
+  outlineIso2s: readonly string[],
+  countryIso2s: readonly string[],
+): void {
+  assert.deepEqual(new Set(outlineIso2s), new Set(countryIso2s));
+}
+
 export function validateCities(
   cities: readonly City[],
   countries: readonly CountryFacts[],

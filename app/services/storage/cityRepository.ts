@@ -1,8 +1,9 @@
 import {
+  COORDINATE_UNITS_PER_DEGREE,
   isShortPrefix,
   MAX_CITY_MATCH_COUNT,
   SPELLING_SEPARATOR,
-} from '../../domain/citySearch';
+} from '../../domain/cityIndex';
 import type {City, CityMatch} from '../../domain/places';
 import {
   findMatchRange,
@@ -25,9 +26,21 @@ interface CityMatchRow extends City {
 /** Longer than any city's name. A longer query is not folded or sent to SQLite. */
 const MAX_QUERY_LENGTH = 200;
 
+/** Larger than the number of cities, so every exact name sorts before every other match. */
+const EXACT_NAME_RANK_BONUS = 1_000_000;
+
+/**
+ * A large city has dozens of alternate names, so most prefixes match one ("san" matches
+ * Shanghai's "Sanchajus"). Such a match sorts after the cities of about 50,000 or more
+ * whose own name matches, and before smaller ones.
+ */
+const ALTERNATE_NAME_RANK_PENALTY = 10_000;
+
 const CITY_COLUMNS = `
   cities.id, cities.name, coalesce(cities.ascii_name, cities.name) AS asciiName,
-  cities.country_iso2 AS countryIso2, cities.lat, cities.lon, cities.population,
+  cities.country_iso2 AS countryIso2, cities.population,
+  CAST(cities.lat AS REAL) / ${COORDINATE_UNITS_PER_DEGREE} AS lat,
+  CAST(cities.lon AS REAL) / ${COORDINATE_UNITS_PER_DEGREE} AS lon,
   (SELECT name FROM admin1_names WHERE id = cities.admin1_id) AS admin1`;
 
 /** Returns the spelling that starts as `typedText` does, accents included, or else the first. */
@@ -58,21 +71,25 @@ export async function searchCities(
       ? 'city_short_prefix_keys'
       : 'city_search_keys';
 
-  // With a single max(), SQLite takes `spellings` from the row that holds the maximum.
+  // With a single min(), SQLite takes `spellings` from the row that holds the minimum.
   // U+10FFFF sorts after every character, so the range holds the keys with that prefix.
   const rows = await database.query<CityMatchRow>(
     `SELECT ${CITY_COLUMNS}, matches.spellings
      FROM (
-       SELECT city_rank, spellings, max(is_whole_name AND search_key = variant.value) AS is_exact
+       SELECT city_rank, spellings, min(CASE
+         WHEN is_whole_name AND search_key = variant.value THEN city_rank - ${EXACT_NAME_RANK_BONUS}
+         WHEN spellings IS NULL THEN city_rank
+         ELSE city_rank + ${ALTERNATE_NAME_RANK_PENALTY}
+       END) AS sort_rank
        FROM json_each(?) AS variant
        CROSS JOIN ${keyTable} ON search_key >= variant.value AND search_key < variant.value || char(0x10FFFF)
        WHERE country_iso2 = coalesce(?, country_iso2) AND (? OR NOT is_disputed)
        GROUP BY city_rank
-       ORDER BY is_exact DESC, city_rank
+       ORDER BY sort_rank
        LIMIT ${MAX_CITY_MATCH_COUNT}
      ) AS matches
      JOIN cities ON cities.rank = matches.city_rank
-     ORDER BY matches.is_exact DESC, matches.city_rank`,
+     ORDER BY matches.sort_rank`,
     [JSON.stringify(variants), countryIso2 ?? null, Number(showDisputed)],
   );
   return rows.map(({spellings, ...city}) => ({
