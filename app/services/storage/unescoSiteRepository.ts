@@ -55,11 +55,3 @@ export function getSitesByIds(
     JSON.stringify(ids),
   );
 }
-
-/** Returns the number of sites on the list. A transboundary site counts once. */
-export async function countSites(database: SqlExecutor): Promise<number> {
-  const [{siteCount}] = await database.query<{siteCount: number}>(
-    'SELECT count(*) AS siteCount FROM unesco_sites',
-  );
-  return siteCount;
-}
