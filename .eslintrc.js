@@ -16,7 +16,7 @@ const IMPORT_ZONES = [
     message: 'Imports run from components to services to domain.',
   },
   {
-    target: './app/services',
+    target: './app/services/!(native)/**',
     from: UI_DIRECTORIES,
     message: 'Imports run from components to services to domain.',
   },

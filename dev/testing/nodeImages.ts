@@ -33,3 +33,7 @@ export function createNodeImageResizer(fileSystem: FileSystem): ImageResizer {
     },
   };
 }
+
+export function convertSvgToJpeg(svg: string): Promise<Uint8Array> {
+  return sharp(Buffer.from(svg)).jpeg().toBuffer();
+}
