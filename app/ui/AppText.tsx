@@ -1,0 +1,46 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, Text, type TextProps} from 'react-native';
+
+import {useTextStyle} from '../hooks/useTextStyle';
+import {useTheme} from '../providers/ThemeProvider';
+import type {ThemeColors} from '../styles/theme';
+import type {TextVariant} from '../styles/typography';
+
+const MAX_FONT_SCALE = 2;
+
+/** Titles are large already, and at 200% one long word would not fit the width of a phone. */
+const MAX_TITLE_FONT_SCALE = 1.4;
+
+export interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: keyof ThemeColors;
+  isCentered?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  isCentered,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const {colors} = useTheme();
+  const textStyle = useTextStyle(variant);
+  const isTitle = variant === 'display' || variant === 'title';
+  return (
+    <Text
+      maxFontSizeMultiplier={isTitle ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
+      {...textProps}
+      style={[
+        textStyle,
+        {color: colors[color]},
+        isCentered && styles.centered,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: {textAlign: 'center'},
+});

@@ -1,0 +1,34 @@
+import {useEffect, type ReactElement} from 'react';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+
+import {SPACING} from '../styles/tokens';
+import {AppText} from './AppText';
+import {Icon} from './Icon';
+
+interface FieldErrorProps {
+  message: string;
+}
+
+export function FieldError({message}: FieldErrorProps): ReactElement {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  return (
+    <View style={styles.container}>
+      <Icon name="alert-circle" size={18} color="danger" />
+      <AppText
+        role="alert"
+        variant="caption"
+        color="danger"
+        style={styles.message}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {flexDirection: 'row', gap: 6, marginTop: SPACING.sm},
+  message: {flex: 1},
+});

@@ -1,0 +1,18 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import type {ReactElement} from 'react';
+
+/** Dims the screen lightly, so that a change on the map stays visible behind its sheet. */
+export function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.25}
+    />
+  );
+}
