@@ -26,6 +26,14 @@ export function getNextStatus(status: MarkStatus | null): MarkStatus | null {
   }
 }
 
+/** Returns `value` with `status` and its year unchanged, or null if `status` is null. */
+export function applyStatus(
+  value: MarkValue | null,
+  status: MarkStatus | null,
+): MarkValue | null {
+  return status && {status, firstVisitedYear: value?.firstVisitedYear ?? null};
+}
+
 /** Returns `value` with a first-visited `year`. A year on an unvisited place makes it Been. */
 export function applyVisitYear(
   value: MarkValue | null,

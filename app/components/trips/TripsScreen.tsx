@@ -1,0 +1,12 @@
+import type {ReactElement} from 'react';
+
+import {TopBar} from '../../navigation/TopBar';
+import {Screen} from '../../ui/Screen';
+
+export function TripsScreen(): ReactElement {
+  return (
+    <Screen>
+      <TopBar />
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import {
+  keepPreviousData,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type {City} from '../domain/places';
+import {useDatabases} from '../providers/DatabasesContext';
+import {getCitiesByIds} from '../services/storage/cityRepository';
+
+/**
+ * Returns the cities of `ids`, most populous first, without the ids that this build does not know.
+ * After `ids` changes, the previous cities stay until the new ones load.
+ */
+export function useCities(ids: readonly number[]): UseQueryResult<City[]> {
+  const {referenceDatabase} = useDatabases();
+  return useQuery({
+    queryKey: ['cities', ids.join()],
+    queryFn: () =>
+      ids.length === 0 ? [] : getCitiesByIds(referenceDatabase, ids),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+}

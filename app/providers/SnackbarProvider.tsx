@@ -1,0 +1,81 @@
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {AccessibilityInfo} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Toast, {type ToastConfig} from 'react-native-toast-message';
+
+import {SPACING} from '../styles/tokens';
+import {Snackbar, type SnackbarAction} from '../ui/Snackbar';
+import {useRequiredContext} from './useRequiredContext';
+
+const VISIBILITY_TIME_MS = 6000;
+
+const TOAST_CONFIG: ToastConfig = {
+  snackbar: ({isVisible, text1, props, hide}) =>
+    isVisible && (
+      <Snackbar
+        message={text1 ?? ''}
+        actions={props.actions}
+        onDismiss={hide}
+      />
+    ),
+};
+
+/** Replaces the visible snackbar, and announces `message` to a screen reader. */
+export function showSnackbar(
+  message: string,
+  actions: readonly SnackbarAction[] = [],
+): void {
+  Toast.show({type: 'snackbar', text1: message, props: {actions}});
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+type AddInset = (height: number) => () => void;
+
+const AddInsetContext = createContext<AddInset | null>(null);
+
+interface SnackbarProviderProps {
+  children: ReactNode;
+}
+
+export function SnackbarProvider({
+  children,
+}: SnackbarProviderProps): ReactElement {
+  const safeAreaInsets = useSafeAreaInsets();
+  const [insets, setInsets] = useState<readonly {height: number}[]>([]);
+
+  const addInset = useCallback<AddInset>(height => {
+    const inset = {height};
+    setInsets(current => [...current, inset]);
+    return () => setInsets(current => current.filter(other => other !== inset));
+  }, []);
+
+  const bottomInset = Math.max(
+    safeAreaInsets.bottom,
+    ...insets.map(inset => inset.height),
+  );
+
+  return (
+    <AddInsetContext value={addInset}>
+      {children}
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={bottomInset + SPACING.md}
+        visibilityTime={VISIBILITY_TIME_MS}
+      />
+    </AddInsetContext>
+  );
+}
+
+/** Keeps snackbars clear of the bottom `height` points of the window while the caller is mounted. */
+export function useSnackbarInset(height: number): void {
+  const addInset = useRequiredContext(AddInsetContext);
+  useEffect(() => addInset(height), [addInset, height]);
+}
