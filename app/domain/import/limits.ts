@@ -1,0 +1,35 @@
+import {ImportError} from './importError';
+
+export const MAX_TEXT_MEGABYTES = 10;
+export const MAX_ROW_COUNT = 50_000;
+export const MAX_ARCHIVE_GIGABYTES = 8;
+
+const MAX_TEXT_BYTES = MAX_TEXT_MEGABYTES * 1024 ** 2;
+const MAX_ARCHIVE_BYTES = MAX_ARCHIVE_GIGABYTES * 1024 ** 3;
+
+export function assertTextSize(byteCount: number): void {
+  if (byteCount > MAX_TEXT_BYTES) {
+    throw new ImportError(
+      'textTooLarge',
+      `byteCount ${byteCount} exceeds ${MAX_TEXT_BYTES}`,
+    );
+  }
+}
+
+export function assertRowCount(rowCount: number): void {
+  if (rowCount > MAX_ROW_COUNT) {
+    throw new ImportError(
+      'tooManyRows',
+      `rowCount ${rowCount} exceeds ${MAX_ROW_COUNT}`,
+    );
+  }
+}
+
+export function assertArchiveSize(uncompressedByteCount: number): void {
+  if (uncompressedByteCount > MAX_ARCHIVE_BYTES) {
+    throw new ImportError(
+      'archiveTooLarge',
+      `uncompressedByteCount ${uncompressedByteCount} exceeds ${MAX_ARCHIVE_BYTES}`,
+    );
+  }
+}

@@ -1,0 +1,49 @@
+import type {City} from '../places';
+import {foldText} from '../textSearch';
+import type {Gazetteer} from './gazetteer';
+
+/** Returns the countries that `text` names or is the code of. */
+export function findCountryIso2s(
+  text: string,
+  gazetteer: Gazetteer,
+): readonly string[] {
+  const iso2 = gazetteer.findCountryByCode(text);
+  return iso2 === undefined ? gazetteer.findCountries(text) : [iso2];
+}
+
+/** Returns a predicate for whether a city is in the region that `text` names or abbreviates. */
+export function createRegionTest(
+  text: string,
+  gazetteer: Gazetteer,
+): (city: City) => boolean {
+  const foldedText = foldText(text);
+  const code = foldedText.replace(/ /g, '').toUpperCase();
+  const namedRegions = gazetteer.findRegions(text);
+
+  return ({admin1, countryIso2}) => {
+    if (admin1 === null) {
+      return false;
+    }
+    if (foldText(admin1) === foldedText) {
+      return true;
+    }
+    return gazetteer
+      .findRegions(admin1)
+      .some(
+        ({id}) =>
+          id === `${countryIso2}-${code}` ||
+          (id.startsWith(countryIso2) &&
+            namedRegions.some(region => region.id === id)),
+      );
+  };
+}
+
+/** Returns a predicate for whether `text` names a city's region or country. */
+export function createQualifierTest(
+  text: string,
+  gazetteer: Gazetteer,
+): (city: City) => boolean {
+  const countryIso2s = findCountryIso2s(text, gazetteer);
+  const isInRegion = createRegionTest(text, gazetteer);
+  return city => countryIso2s.includes(city.countryIso2) || isInRegion(city);
+}

@@ -1,0 +1,251 @@
+import Papa from 'papaparse';
+
+import {unescapeFormula} from './formulaEscape';
+import {ImportError} from './importError';
+import type {ImportIssue} from './importSource';
+import {assertRowCount, MAX_ROW_COUNT} from './limits';
+import {parseColumnRole, parseStatus, type ColumnRole} from './vocabulary';
+
+export interface TableRow {
+  /** The one-based line on which the row starts. */
+  line: number;
+  /** The non-blank cells of the whole row, for display. */
+  text: string;
+  /** Trimmed. A blank cell is absent. */
+  cells: Partial<Record<ColumnRole, string>>;
+}
+
+export interface Table {
+  type: TableType;
+  roles: ReadonlySet<ColumnRole>;
+  rows: TableRow[];
+  issues: ImportIssue[];
+}
+
+type TableType = 'marks' | 'trips';
+
+interface CsvRecord {
+  line: number;
+  cells: string[];
+}
+
+interface Header {
+  delimiter: string;
+  line: number;
+  cells: string[];
+  roles: (ColumnRole | undefined)[];
+}
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const HEADER_SEARCH_ROW_COUNT = 20;
+const HEADER_SEARCH_LENGTH = 20_000;
+
+const PLACE_ROLES: ColumnRole[] = ['country', 'region', 'city', 'place'];
+const ROLES_BY_TYPE: Record<TableType, ColumnRole[]> = {
+  marks: [
+    ...PLACE_ROLES,
+    'kind',
+    'refId',
+    'status',
+    'year',
+    'been',
+    'lived',
+    'want',
+  ],
+  trips: [
+    ...PLACE_ROLES,
+    'kind',
+    'refId',
+    'tripId',
+    'trip',
+    'start',
+    'end',
+    'note',
+  ],
+};
+/** What a column of another role means in each type of table. */
+const ROLE_ALIASES: Record<
+  TableType,
+  Partial<Record<ColumnRole, ColumnRole>>
+> = {
+  marks: {name: 'place', start: 'year'},
+  trips: {name: 'trip', year: 'start'},
+};
+
+/** Returns the non-blank records, at most `maxCount`, and the first line with unbalanced quotes. */
+function readRecords(
+  text: string,
+  delimiter: string,
+  maxCount: number,
+): {records: CsvRecord[]; malformedLine: number | null} {
+  const records: CsvRecord[] = [];
+  let malformedLine: number | null = null;
+  let line = 1;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    step: ({data: cells, errors}, parser) => {
+      const joinedCells = cells.join('');
+      if (errors.length > 0) {
+        malformedLine ??= line;
+      }
+      if (joinedCells.trim() !== '') {
+        records.push({line, cells});
+      }
+      line += joinedCells.split('\n').length;
+      if (records.length === maxCount) {
+        parser.abort();
+      }
+    },
+  });
+  return {records, malformedLine};
+}
+
+function joinCells(cells: readonly string[]): string {
+  return cells
+    .map(cell => cell.trim())
+    .filter(cell => cell !== '')
+    .join(', ');
+}
+
+function getTableType(roles: Header['roles']): TableType | null {
+  const hasRole = (role: ColumnRole): boolean => roles.includes(role);
+  const hasDate = hasRole('start') || hasRole('year');
+  if (hasDate && (hasRole('trip') || hasRole('end'))) {
+    return 'trips';
+  }
+  return PLACE_ROLES.some(hasRole) || hasRole('name') || hasRole('refId')
+    ? 'marks'
+    : null;
+}
+
+/**
+ * Returns the record with the most known column names, under any delimiter.
+ * Papa Parse's own guess is not used, since a title above the header misleads it.
+ */
+function findHeader(text: string): Header | undefined {
+  const sample = text.slice(0, HEADER_SEARCH_LENGTH);
+  const countRoles = ({roles}: Header): number => roles.filter(Boolean).length;
+  const headers = DELIMITERS.flatMap(delimiter => {
+    const {records} = readRecords(sample, delimiter, HEADER_SEARCH_ROW_COUNT);
+    return records
+      .map(({line, cells}) => ({
+        delimiter,
+        line,
+        cells,
+        roles: cells.map(parseColumnRole),
+      }))
+      .filter(header => {
+        const cellCount = header.cells.filter(cell => cell.trim()).length;
+        // With one known name, "Countries, France, Spain" would pass for a header.
+        const isPlausible = countRoles(header) > 1 || records.length > 1;
+        return cellCount > 1 && isPlausible && getTableType(header.roles);
+      });
+  });
+  return headers.sort(
+    (first, second) => countRoles(second) - countRoles(first),
+  )[0];
+}
+
+/** Gives each role to its first column, and no role to a column that `type` does not use. */
+function assignRoles(
+  header: Header,
+  type: TableType,
+  records: readonly CsvRecord[],
+): Header['roles'] {
+  const roles = header.roles.map((role, index) => {
+    // "State", "Estado" and "État" mean a region or a status: the first value decides.
+    const firstValue = records.find(({cells}) => cells[index]?.trim())?.cells[
+      index
+    ];
+    if (role === 'region' && parseStatus(firstValue ?? '')) {
+      return 'status';
+    }
+    const alias = role && ROLE_ALIASES[type][role];
+    return alias && !header.roles.includes(alias) ? alias : role;
+  });
+  return roles.map((role, index) =>
+    role && ROLES_BY_TYPE[type].includes(role) && roles.indexOf(role) === index
+      ? role
+      : undefined,
+  );
+}
+
+function createRow({line, cells}: CsvRecord, roles: Header['roles']): TableRow {
+  const row: TableRow = {line, text: joinCells(cells), cells: {}};
+  roles.forEach((role, index) => {
+    const cell = unescapeFormula(cells[index]?.trim() ?? '');
+    if (role !== undefined && cell !== '') {
+      row.cells[role] = cell;
+    }
+  });
+  return row;
+}
+
+/** Returns null if `text` has no header row. Line breaks in `text` must be `\n`. */
+export function readTable(text: string): Table | null {
+  const header = findHeader(text);
+  const type = header && getTableType(header.roles);
+  if (!header || !type) {
+    return null;
+  }
+
+  // In a hand-typed file, a space after the delimiter would hide an opening quote from the parser.
+  const {delimiter} = header;
+  const csvText = header.cells[1].startsWith(' ')
+    ? text.split(`${delimiter} "`).join(`${delimiter}"`)
+    : text;
+  const {records, malformedLine} = readRecords(
+    csvText,
+    delimiter,
+    HEADER_SEARCH_ROW_COUNT + MAX_ROW_COUNT + 1,
+  );
+  if (malformedLine !== null) {
+    throw new ImportError(
+      'malformedQuotes',
+      `line ${malformedLine} has unbalanced quotes`,
+      malformedLine,
+    );
+  }
+  const dataRecords = records.filter(({line}) => line > header.line);
+  assertRowCount(dataRecords.length);
+
+  const roles = assignRoles(header, type, dataRecords);
+  const issues: ImportIssue[] = records
+    .filter(({line}) => line < header.line)
+    .map(({line, cells}) => ({
+      line,
+      text: joinCells(cells),
+      reason: 'aboveHeader',
+    }));
+  const ignoredNames = joinCells(
+    header.cells.filter((_, index) => !roles[index]),
+  );
+  if (ignoredNames !== '') {
+    issues.push({
+      line: header.line,
+      text: ignoredNames,
+      reason: 'ignoredColumn',
+    });
+  }
+
+  const rows: TableRow[] = [];
+  for (const record of dataRecords) {
+    // Cells past the header come from an unquoted delimiter, which shifts the columns.
+    if (joinCells(record.cells.slice(roles.length)) === '') {
+      rows.push(createRow(record, roles));
+    } else {
+      issues.push({
+        line: record.line,
+        text: joinCells(record.cells),
+        reason: 'extraCells',
+      });
+    }
+  }
+  return {
+    type,
+    roles: new Set(roles.filter(role => role !== undefined)),
+    rows,
+    issues,
+  };
+}
