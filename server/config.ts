@@ -1,3 +1,5 @@
+import {isIP} from 'node:net';
+
 import * as v from 'valibot';
 
 import {DEFAULT_MAX_ARCHIVE_BYTE_COUNT} from '../contracts/backupApi';
@@ -12,14 +14,20 @@ export interface Config {
   maxArchiveByteCount: number;
 }
 
-function createUrlSchema(protocolPattern: RegExp, message: string) {
+function createUrlSchema(
+  protocolPattern: RegExp,
+  message: string,
+): v.GenericSchema<string> {
   return v.pipe(
     v.string(),
     v.check(url => protocolPattern.test(url) && URL.canParse(url), message),
   );
 }
 
-function createIntegerSchema(minimum: number, maximum: number) {
+function createIntegerSchema(
+  minimum: number,
+  maximum: number,
+): v.GenericSchema<string, number> {
   const message = `must be an integer from ${minimum} to ${maximum}`;
   return v.pipe(
     v.string(),
@@ -27,6 +35,16 @@ function createIntegerSchema(minimum: number, maximum: number) {
     v.transform(Number),
     v.minValue(minimum, message),
     v.maxValue(maximum, message),
+  );
+}
+
+function isIpAddressOrCidr(text: string): boolean {
+  const [address, prefixLength = '1'] = text.split('/');
+  const ipVersion = isIP(address);
+  return (
+    ipVersion !== 0 &&
+    Number(prefixLength) >= 1 &&
+    Number(prefixLength) <= (ipVersion === 4 ? 32 : 128)
   );
 }
 
@@ -47,7 +65,11 @@ const environmentSchema = v.object(
       '127.0.0.1',
     ),
     PORT: v.optional(createIntegerSchema(0, 65535), '3000'),
-    TRUSTED_PROXIES: v.optional(v.string(), ''),
+    TRUSTED_PROXIES: v.pipe(
+      v.optional(v.string(), ''),
+      v.transform(list => list.split(/[\s,]+/).filter(Boolean)),
+      v.everyItem(isIpAddressOrCidr, 'must list IP addresses or CIDR ranges'),
+    ),
     MAX_ARCHIVE_BYTES: v.optional(
       createIntegerSchema(1, Number.MAX_SAFE_INTEGER),
       String(DEFAULT_MAX_ARCHIVE_BYTE_COUNT),
@@ -76,7 +98,7 @@ export function parseConfig(
     mailFrom: variables.MAIL_FROM,
     host: variables.HOST,
     port: variables.PORT,
-    trustedProxies: variables.TRUSTED_PROXIES.split(/[\s,]+/).filter(Boolean),
+    trustedProxies: variables.TRUSTED_PROXIES,
     maxArchiveByteCount: variables.MAX_ARCHIVE_BYTES,
   };
 }

@@ -34,5 +34,6 @@ export function sendError(
   if (statusCode === 401) {
     reply.header('www-authenticate', 'Bearer');
   }
-  reply.code(statusCode).send({error: code, message});
+  // A download that fails before its first byte has already set the archive's content type.
+  reply.code(statusCode).type('application/json').send({error: code, message});
 }

@@ -4,7 +4,9 @@ import {ApiError} from '../ApiError';
 
 /** Covers waiting for a free pooled connection too, and is below the app's 15 s timeout. */
 export const CONNECTION_TIMEOUT_MS = 10_000;
-const QUERY_TIMEOUT_MS = 60_000;
+const QUERY_TIMEOUT_MS = 10_000;
+/** For statements that delete archives, which takes seconds per GiB. */
+export const DELETION_TIMEOUT_MS = 100_000;
 /** Releases the row locks of an instance that disappeared without closing its connections. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 const MAX_CONNECTION_COUNT = 10;
@@ -13,6 +15,7 @@ const MAX_CONNECTION_COUNT = 10;
 export type RunQuery = <Row extends object>(
   sql: string,
   parameters?: unknown[],
+  timeoutMs?: number,
 ) => Promise<Row[]>;
 
 export interface Database {
@@ -28,10 +31,27 @@ function throwUnavailable(cause: unknown): never {
 }
 
 function createQueryRunner(connection: Pool | PoolClient): RunQuery {
-  return (sql, parameters) =>
-    connection
-      .query(sql, parameters)
+  return (sql, parameters, timeoutMs = QUERY_TIMEOUT_MS) => {
+    const query = {text: sql, values: parameters, query_timeout: timeoutMs};
+    return connection
+      .query(query)
       .then(result => result.rows, throwUnavailable);
+  };
+}
+
+/** Releases `client`. After a database failure it may not respond, so it is destroyed instead of rolled back. */
+async function abortTransaction(
+  client: PoolClient,
+  error: unknown,
+): Promise<void> {
+  if (error instanceof ApiError && error.code === 'unavailable') {
+    client.release(error);
+    return;
+  }
+  await createQueryRunner(client)('ROLLBACK').then(
+    () => client.release(),
+    rollbackError => client.release(rollbackError),
+  );
 }
 
 /**
@@ -49,7 +69,6 @@ export function createDatabase(databaseUrl: string): Database {
     connectionString: databaseUrl,
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    query_timeout: QUERY_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     types: typeOverrides,
   });
@@ -69,11 +88,7 @@ export function createDatabase(databaseUrl: string): Database {
         client.release();
         return result;
       } catch (error) {
-        // Releasing with an error destroys the connection, whose state is then unknown.
-        await client.query('ROLLBACK').then(
-          () => client.release(),
-          rollbackError => client.release(rollbackError),
-        );
+        await abortTransaction(client, error);
         throw error;
       }
     },

@@ -1,4 +1,4 @@
-import type {Database} from './database';
+import {DELETION_TIMEOUT_MS, type Database} from './database';
 
 /** Deletes expired codes, sessions, rate-limit windows, abandoned uploads and discarded archives. */
 export async function deleteExpiredRows({runQuery}: Database): Promise<void> {
@@ -13,6 +13,8 @@ export async function deleteExpiredRows({runQuery}: Database): Promise<void> {
       `DELETE FROM archives WHERE id = (
          SELECT id FROM archives WHERE expires_at <= now() LIMIT 1 FOR UPDATE SKIP LOCKED
        ) RETURNING id`,
+      [],
+      DELETION_TIMEOUT_MS,
     );
   } while (deletedRows.length > 0);
 }
