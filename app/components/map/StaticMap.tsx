@@ -34,7 +34,12 @@ export const StaticMap = memo(function StaticMapView({
   const showDisputed = useSetting('showDisputed');
   const [size, handleLayout] = useLayoutSize();
   const layers = size
-    ? buildStaticMapLayers(getFrameViewport(frame, size, insets), {countryStatuses, cities, colors, showDisputed})
+    ? buildStaticMapLayers(getFrameViewport(frame, size, insets), {
+        countryStatuses,
+        cities,
+        colors,
+        showDisputed,
+      })
     : [];
 
   return (
@@ -55,5 +60,10 @@ export const StaticMap = memo(function StaticMapView({
 });
 
 const styles = StyleSheet.create({
-  container: {position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none'},
+  container: {
+    position: 'absolute',
+    inset: 0,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
 });

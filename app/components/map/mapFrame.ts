@@ -1,4 +1,8 @@
-import {createBounds, type Bounds, type Size} from '../../domain/geometry/bounds';
+import {
+  createBounds,
+  type Bounds,
+  type Size,
+} from '../../domain/geometry/bounds';
 import {fitCamera, type Viewport} from '../../domain/geometry/camera';
 import {mergeBoundsAcrossAntimeridian} from '../../domain/geometry/framing';
 import {
@@ -26,27 +30,43 @@ export interface MapInsets {
   bottom?: number;
 }
 
-const INHABITED_WORLD_BOUNDS = projectBounds({west: -180, south: -57, east: 180, north: 80});
+const INHABITED_WORLD_BOUNDS = projectBounds({
+  west: -180,
+  south: -57,
+  east: 180,
+  north: 80,
+});
 
 /** The share of each side of the map that framed places fill. */
 const PLACES_FILL_RATIO = 0.78;
-/** The smallest countries are framed with their surroundings, at about 3 km a point. */
-const MIN_PLACES_RESOLUTION = 70;
+/** The smallest countries are framed with their surroundings, at about 2 km a point. */
+const MIN_PLACES_RESOLUTION = 45;
 
 export function getFrameViewport(
   frame: MapFrame,
   size: Size,
   {top = 0, bottom = 0}: MapInsets = {},
 ): Viewport {
-  const clearSize = {width: size.width, height: Math.max(1, size.height - top - bottom)};
+  const clearSize = {
+    width: size.width,
+    height: Math.max(1, size.height - top - bottom),
+  };
   const placeBounds = getPlaceBounds(frame);
   let camera = fitCamera(
-    frame.kind === 'bounds' ? projectBounds(frame.bounds) : INHABITED_WORLD_BOUNDS,
+    frame.kind === 'bounds'
+      ? projectBounds(frame.bounds)
+      : INHABITED_WORLD_BOUNDS,
     clearSize,
   );
   if (placeBounds.length > 0) {
-    const fitted = fitCamera(mergeBoundsAcrossAntimeridian(placeBounds), clearSize);
-    const resolution = Math.max(fitted.resolution / PLACES_FILL_RATIO, MIN_PLACES_RESOLUTION);
+    const fitted = fitCamera(
+      mergeBoundsAcrossAntimeridian(placeBounds),
+      clearSize,
+    );
+    const resolution = Math.max(
+      fitted.resolution / PLACES_FILL_RATIO,
+      MIN_PLACES_RESOLUTION,
+    );
     if (resolution * size.width < WORLD_WIDTH) {
       camera = {...fitted, resolution};
     }
@@ -64,6 +84,8 @@ function getPlaceBounds(frame: MapFrame): Bounds[] {
       const outline = getCountryOutline(iso2);
       return outline ? [outline.frame] : [];
     }),
-    ...(frame.points ?? []).map(point => createBounds(projectCoordinates(point))),
+    ...(frame.points ?? []).map(point =>
+      createBounds(projectCoordinates(point)),
+    ),
   ];
 }

@@ -1,11 +1,18 @@
-import {clamp, getVisibleBounds, type Viewport} from '../../domain/geometry/camera';
+import {
+  clamp,
+  getVisibleBounds,
+  type Viewport,
+} from '../../domain/geometry/camera';
 import {selectDetailLevel} from '../../domain/geometry/outline';
 import {
   createCirclesPath,
   createHatchPath,
   toPathUnits,
 } from '../../domain/geometry/pathData';
-import {projectCoordinates, WORLD_WIDTH} from '../../domain/geometry/projection';
+import {
+  projectCoordinates,
+  WORLD_WIDTH,
+} from '../../domain/geometry/projection';
 import {
   buildScene,
   thinPoints,
@@ -58,7 +65,8 @@ function getScenes(viewport: Viewport): Scene[] {
 
 function buildScenes(viewport: Viewport): Scene[] {
   const [minX, , maxX] = getVisibleBounds(viewport);
-  const wraps = maxX - minX < WORLD_WIDTH && Math.max(-minX, maxX) > WORLD_WIDTH / 2;
+  const wraps =
+    maxX - minX < WORLD_WIDTH && Math.max(-minX, maxX) > WORLD_WIDTH / 2;
   const offsets = wraps ? [0, -Math.sign(viewport.x) * WORLD_WIDTH] : [0];
   return offsets.map(offset =>
     buildScene(
@@ -77,13 +85,22 @@ export function buildStaticMapLayers(
   const scenes = getScenes(viewport);
   const palette = getMapPalette(colors);
   const hiddenIso2s = getHiddenIso2s(showDisputed);
-  const filterByStatus = (shapes: readonly SceneShape[], status: MarkStatus | undefined): SceneShape[] =>
+  const filterByStatus = (
+    shapes: readonly SceneShape[],
+    status: MarkStatus | undefined,
+  ): SceneShape[] =>
     shapes.filter(
-      ({id}) => (hiddenIso2s.has(id) ? undefined : countryStatuses.get(id)?.status) === status,
+      ({id}) =>
+        (hiddenIso2s.has(id) ? undefined : countryStatuses.get(id)?.status) ===
+        status,
     );
   const joinPaths = (shapes: readonly SceneShape[]): string =>
     shapes.map(shape => shape.pathData).join('');
-  const countries = scenes.flatMap(scene => scene.countries);
+  // Unmarked, Antarctica would be a sliver along the bottom of a world map.
+  const omitsAntarctica = viewport.y <= 0 && !countryStatuses.has('AQ');
+  const countries = scenes
+    .flatMap(scene => scene.countries)
+    .filter(({id}) => id !== 'AQ' || !omitsAntarctica);
   const dots = scenes.flatMap(scene => scene.dots);
   // Strokes and dots shrink on a thumbnail of the whole world, which they would otherwise cover.
   const symbolScale = clamp(1500 / viewport.resolution, 0.5, 1);
@@ -98,7 +115,10 @@ export function buildStaticMapLayers(
       strokeWidth: STROKE_WIDTHS.border,
     })),
     {
-      d: createHatchPath(filterByStatus(countries, 'want').flatMap(shape => shape.rings), viewport),
+      d: createHatchPath(
+        filterByStatus(countries, 'want').flatMap(shape => shape.rings),
+        viewport,
+      ),
       fill: 'none',
       stroke: colors.want,
       strokeWidth: STROKE_WIDTHS.hatch,
@@ -111,7 +131,9 @@ export function buildStaticMapLayers(
     })),
     {
       d: createCirclesPath(
-        scenes.flatMap(scene => thinPoints(cityPoints, scene.viewport, 2 * cityRadius)),
+        scenes.flatMap(scene =>
+          thinPoints(cityPoints, scene.viewport, 2 * cityRadius),
+        ),
         cityRadius,
       ),
       fill: colors.text,
@@ -121,5 +143,8 @@ export function buildStaticMapLayers(
   ];
   return layers
     .filter(layer => layer.d !== '')
-    .map(layer => ({...layer, strokeWidth: toPathUnits(layer.strokeWidth * symbolScale)}));
+    .map(layer => ({
+      ...layer,
+      strokeWidth: toPathUnits(layer.strokeWidth * symbolScale),
+    }));
 }
