@@ -111,6 +111,8 @@ export const COUNTRY_OVERRIDES: Record<
   string,
   {areaKm2?: number; capital?: string | null; neighbours?: string[]} | undefined
 > = {
+  // The source has the former capital; GeoNames has this one.
+  GQ: {capital: 'Ciudad de la Paz'},
   // The source's capital is a historical name of the city centre.
   HK: {capital: null},
   // The source lists India, with which there is no land border.
@@ -121,6 +123,8 @@ export const COUNTRY_OVERRIDES: Record<
   US: {capital: 'Washington, D.C.'},
   // The source's area is -1.
   SJ: {areaKm2: 61_399},
+  // The source has the legislative seat, Lobamba.
+  SZ: {capital: 'Mbabane'},
 };
 
 /** CLDR's default names for these are long official forms ("Hong Kong SAR China"). */
@@ -162,6 +166,9 @@ export const ADDED_FLAGS: Record<string, string | undefined> = {
 
 /** GeoNames feature codes of districts and of historical, abandoned or destroyed places. */
 export const EXCLUDED_FEATURE_CODES = ['PPLX', 'PPLH', 'PPLQ', 'PPLW', 'PPLCH'];
+
+/** GeoNames reassigned these countries' admin1 codes after the city list was dumped, so their cities get no region name. */
+export const REASSIGNED_ADMIN1_COUNTRIES = ['VN'];
 
 /** GeoNames gives the cities of the added territories these codes, so the outlines decide. */
 export const RECODED_COUNTRIES = ['CY', 'GE', 'SO'];

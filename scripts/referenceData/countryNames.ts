@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import type {Locale} from '../../app/domain/locales';
 import {foldText} from '../../app/domain/textSearch';
 import type {CountryNames} from '../../app/services/reference/countryNames';
+import capitalTranslations from './capitalTranslations.json';
 import {
   ADDED_TERRITORIES,
   COUNTRY_ALIASES,
@@ -51,6 +52,19 @@ function removeFoldedDuplicates(names: readonly string[]): string[] {
   );
 }
 
+/** No source package translates capitals. The table omits a language that uses the English spelling. */
+function translateCapital(englishName: string, locale: Locale): string {
+  const translations: Record<
+    string,
+    Partial<Record<Locale, string>> | undefined
+  > = capitalTranslations;
+  const names = translations[englishName];
+  if (names === undefined) {
+    throw new Error(`capitalTranslations.json has no entry for ${englishName}`);
+  }
+  return names[locale] ?? englishName;
+}
+
 export function createCountryNames(
   countries: readonly CountryFacts[],
   sourceCountries: readonly SourceCountry[],
@@ -72,7 +86,11 @@ export function createCountryNames(
       ...cldrNames,
       ...(locale === 'en' ? getEnglishAliases(iso2, sourceCountries) : []),
     ]);
-    return {name, aliases, capital};
+    return {
+      name,
+      aliases,
+      capital: capital && translateCapital(capital, locale),
+    };
   }
 
   return Object.fromEntries(

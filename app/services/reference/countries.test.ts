@@ -93,6 +93,14 @@ describe('names', () => {
     expect(new Set(names).size).toBe(253);
   });
 
+  test.each([
+    ['AT', 'de', 'Wien'],
+    ['CN', 'ru', 'Пекин'],
+    ['FR', 'de', 'Paris'],
+  ])('the capital of %s in %s is %s', (iso2, locale, expected) => {
+    expect(getCapitalName(iso2, locale)).toBe(expected);
+  });
+
   test('Antarctica has no capital', () => {
     expect(getCapitalName('AQ', 'en')).toBeNull();
   });

@@ -38,7 +38,7 @@ export function getCountryName(iso2: string, locale: Locale): string {
   return getCountryNames(iso2, locale)?.name ?? iso2;
 }
 
-/** Returns the English name where `locale` has none, and null for a territory without a capital. */
+/** Returns null for a territory without a capital. */
 export function getCapitalName(iso2: string, locale: Locale): string | null {
   return getCountryNames(iso2, locale)?.capital ?? null;
 }

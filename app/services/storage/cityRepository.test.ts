@@ -138,6 +138,12 @@ describe('searchCities', () => {
     expect(match.city.countryIso2).toBe(countryIso2);
   });
 
+  test('a Vietnamese city has no region name, since its code was reassigned', async () => {
+    const [match] = await searchMatches('tuyen quang');
+
+    expect(match.city.admin1).toBeNull();
+  });
+
   test('hides the cities of a disputed territory when showDisputed is false', async () => {
     expect(await searchNames('hargeysa', {showDisputed: false})).toEqual([]);
   });
