@@ -1,6 +1,10 @@
 import {DEFAULT_LOCALE, type Locale} from '../../domain/locales';
 import type {Country} from '../../domain/places';
-import {getQueryVariants, getSearchKeys} from '../../domain/textSearch';
+import {
+  foldText,
+  getQueryVariants,
+  getSearchKeys,
+} from '../../domain/textSearch';
 import {getCountryNames} from './countryNames';
 
 export interface CountryMatch {
@@ -73,15 +77,15 @@ function createSearchEntries(country: Country, locale: Locale): SearchEntry[] {
       alternateName: null,
       keys: getSearchKeys(getCountryName(iso2, locale)),
     },
-    ...Array.from(alternateNames, alternateName => {
-      const keys = getSearchKeys(alternateName);
+    ...Array.from(alternateNames, alternateName => ({
+      country,
+      alternateName,
       // An alias matches from its start only: many contain "of", "the" or "Islands".
-      return {
-        country,
-        alternateName,
-        keys: alternateName === englishName ? keys : keys.slice(0, 1),
-      };
-    }),
+      keys:
+        alternateName === englishName
+          ? getSearchKeys(alternateName)
+          : [foldText(alternateName)],
+    })),
   ];
 }
 
