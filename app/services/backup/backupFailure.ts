@@ -5,7 +5,7 @@ type ArchiveFailure =
   | {kind: 'cancelled'}
   | {kind: 'noBackup'}
   | {kind: 'corruptArchive'}
-  | {kind: 'archiveTooLarge'}
+  | {kind: 'archiveTooLarge'; maxByteCount: number}
   | {kind: 'newerVersion'};
 
 export type BackupFailure =

@@ -1,7 +1,7 @@
 import {BackupError} from './backupFailure';
 
 export type OperationProgress =
-  | {phase: 'connecting' | 'packing' | 'verifying' | 'replacing'}
+  | {phase: 'connecting' | 'packing' | 'verifying' | 'replacing' | 'sharing'}
   | {
       phase: 'uploading' | 'downloading';
       transferredByteCount: number;

@@ -148,29 +148,29 @@ test('a newer version is refused whatever its shape', async () => {
   await expectIcelandData(device);
 });
 
-test('an archive over 16 GiB is refused before extraction', async () => {
+test('an archive over 16 GB is refused before extraction', async () => {
   const device = await createBackupDevice(ICELAND_DATA);
   jest
     .spyOn(device.archiver, 'getUncompressedSize')
-    .mockResolvedValue(16 * 1024 ** 3 + 1);
+    .mockResolvedValue(16e9 + 1);
   const extractArchive = jest.spyOn(device.archiver, 'extractArchive');
 
   const failure = await catchFailure(restoreBytes(device, VALID_ARCHIVE));
 
-  expect(failure).toEqual({kind: 'archiveTooLarge'});
+  expect(failure).toEqual({kind: 'archiveTooLarge', maxByteCount: 16e9});
   expect(extractArchive).not.toHaveBeenCalled();
 });
 
-test('a snapshot over 32 MiB is refused', async () => {
+test('a snapshot over 32 MB is refused', async () => {
   const device = await createBackupDevice(ICELAND_DATA);
   const archive = zipSync(
-    {'snapshot.json': new Uint8Array(32 * 1024 ** 2 + 1)},
+    {'snapshot.json': new Uint8Array(32e6 + 1)},
     {level: 0},
   );
 
   const failure = await catchFailure(restoreBytes(device, archive));
 
-  expect(failure).toEqual({kind: 'archiveTooLarge'});
+  expect(failure).toEqual({kind: 'archiveTooLarge', maxByteCount: 32e6});
 });
 
 test('an archive larger than the free space is refused as diskFull', async () => {
