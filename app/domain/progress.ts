@@ -18,6 +18,10 @@ export interface WorldProgress {
   continents: ContinentProgress[];
 }
 
+export function getWorldPercentage(visitedCount: number): number {
+  return Math.round((visitedCount / WORLD_COUNTRY_COUNT) * 1000) / 10;
+}
+
 export function computeWorldProgress(
   countries: readonly Country[],
   countryMarks: MarkMap,
@@ -30,7 +34,7 @@ export function computeWorldProgress(
   ).length;
   return {
     visitedCount,
-    percentage: Math.round((visitedCount / WORLD_COUNTRY_COUNT) * 1000) / 10,
+    percentage: getWorldPercentage(visitedCount),
     territoryCount: visitedCountries.length - visitedCount,
     continents: CONTINENTS.map(continent => ({
       continent,

@@ -1,0 +1,116 @@
+import {useDeferredValue, useMemo, type ReactElement} from 'react';
+import {View} from 'react-native';
+import Svg from 'react-native-svg';
+
+import type {Viewport} from '../../domain/geometry/camera';
+import {getViewBox} from '../../domain/geometry/pathData';
+import {useTheme} from '../../providers/ThemeProvider';
+import {CityDots} from './CityDots';
+import {CountryShape} from './CountryShape';
+import {MapLabels} from './MapLabels';
+import {getMapPalette, STROKE_WIDTHS} from './mapPalette';
+import {buildCoarseScene, buildDetailScene} from './mapScenes';
+import {MapShape} from './MapShape';
+import type {MapContent} from './useMapContent';
+
+interface DetailLayerProps {
+  viewport: Viewport;
+  content: MapContent;
+  /** The `iso2` or region id to outline. */
+  selectedId: string | undefined;
+}
+
+/** The sharp drawing of what is on screen, with dots, labels and the selection. */
+export function DetailLayer({
+  viewport,
+  content,
+  selectedId,
+}: DetailLayerProps): ReactElement {
+  const {colors} = useTheme();
+  const palette = getMapPalette(colors);
+  const {statuses, hiddenIso2s, cityPoints} = content;
+  // The first frame is coarse, so that start-up parses only the world-level outlines.
+  const isDetailed = useDeferredValue(true, false);
+  const scene = useMemo(
+    () =>
+      isDetailed ? buildDetailScene(viewport) : buildCoarseScene(viewport),
+    [isDetailed, viewport],
+  );
+  const dots = scene.dots.filter(({id}) => !hiddenIso2s.has(id));
+  const regions = scene.countries.flatMap(country => country.regions ?? []);
+  const selectedShape = [...dots, ...scene.countries, ...regions].find(
+    ({id}) => id === selectedId,
+  );
+
+  return (
+    <View style={{backgroundColor: colors.ocean}}>
+      <Svg
+        testID="map-detail-layer"
+        width={viewport.width}
+        height={viewport.height}
+        viewBox={getViewBox(viewport)}>
+        {scene.countries.map(country => (
+          <CountryShape
+            key={country.id}
+            country={country}
+            showsRegions={!hiddenIso2s.has(country.id)}
+            canvasSize={viewport}
+            statuses={statuses}
+            colors={colors}
+          />
+        ))}
+        {scene.countries
+          .filter(country => country.regions !== null)
+          .map(country => (
+            <MapShape
+              key={country.id}
+              shape={country}
+              canvasSize={viewport}
+              fill="none"
+              stroke={palette[statuses.get(country.id) ?? 'none'].dividedStroke}
+              strokeWidth={STROKE_WIDTHS.dividedCountryBorder}
+            />
+          ))}
+        {dots.map(dot => {
+          const {dotFill, dotStroke} = palette[statuses.get(dot.id) ?? 'none'];
+          return (
+            <MapShape
+              key={dot.id}
+              shape={dot}
+              canvasSize={viewport}
+              fill={dotFill}
+              stroke={dotStroke}
+              strokeWidth={STROKE_WIDTHS.dot}
+            />
+          );
+        })}
+        {selectedShape && (
+          <MapShape
+            shape={selectedShape}
+            canvasSize={viewport}
+            fill="none"
+            stroke={colors.text}
+            strokeWidth={STROKE_WIDTHS.selection}
+          />
+        )}
+        <CityDots
+          points={cityPoints.want}
+          viewport={viewport}
+          fill={colors.surface}
+          stroke={colors.want}
+        />
+        <CityDots
+          points={cityPoints.visited}
+          viewport={viewport}
+          fill={colors.text}
+          stroke={colors.surface}
+        />
+      </Svg>
+      <MapLabels
+        viewport={viewport}
+        statuses={statuses}
+        hiddenIso2s={hiddenIso2s}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,114 @@
+import {useCallback, useMemo, useState} from 'react';
+import {Gesture, type ComposedGesture} from 'react-native-gesture-handler';
+import {
+  cancelAnimation,
+  Easing,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import {scheduleOnRN} from 'react-native-worklets';
+
+import type {Size} from '../../domain/geometry/bounds';
+import {
+  clampCamera,
+  panCamera,
+  zoomCamera,
+  type Camera,
+} from '../../domain/geometry/camera';
+
+const MOVE_TIMING = {duration: 380, easing: Easing.out(Easing.cubic)};
+const INERTIA_TIMING = {duration: 600, easing: Easing.out(Easing.cubic)};
+/** A cubic ease-out starts at three times its mean speed, so this distance continues the finger's speed. */
+const INERTIA_SECONDS = INERTIA_TIMING.duration / 1000 / 3;
+/** In points per second. */
+const MIN_INERTIA_SPEED = 120;
+
+export interface MapCamera {
+  /** Follows gestures and animations on the UI thread. */
+  liveCamera: SharedValue<Camera>;
+  /** Changes only when the map comes to rest, so that nothing renders during a gesture. */
+  settledCamera: Camera;
+  /** Pans and pinches `liveCamera`. */
+  cameraGesture: ComposedGesture;
+  moveCamera(target: Camera): void;
+}
+
+export function useMapCamera(initialCamera: Camera, size: Size): MapCamera {
+  const liveCamera = useSharedValue(initialCamera);
+  const [settledCamera, setSettledCamera] = useState(initialCamera);
+  const isMotionReduced = useReducedMotion();
+
+  const commitCamera = useCallback((camera: Camera) => {
+    setSettledCamera(previous =>
+      previous.x === camera.x &&
+      previous.y === camera.y &&
+      previous.resolution === camera.resolution
+        ? previous
+        : camera,
+    );
+  }, []);
+
+  const animateCamera = useCallback(
+    (target: Camera, timing: typeof MOVE_TIMING) => {
+      'worklet';
+      liveCamera.set(
+        withTiming({...target}, timing, isFinished => {
+          if (isFinished) {
+            scheduleOnRN(commitCamera, target);
+          }
+        }),
+      );
+    },
+    [commitCamera, liveCamera],
+  );
+
+  const cameraGesture = useMemo(() => {
+    // The pan begins with the first finger and finalizes after the last, also during a pinch.
+    const pan = Gesture.Pan()
+      .withTestId('map-pan')
+      .averageTouches(true)
+      .onBegin(() => cancelAnimation(liveCamera))
+      .onChange(({changeX, changeY}) => {
+        liveCamera.set(
+          panCamera(liveCamera.get(), {x: changeX, y: changeY}, size),
+        );
+      })
+      .onFinalize(({velocityX, velocityY}, wasActive) => {
+        const isFling = Math.hypot(velocityX, velocityY) >= MIN_INERTIA_SPEED;
+        if (wasActive && isFling && !isMotionReduced) {
+          const offset = {
+            x: velocityX * INERTIA_SECONDS,
+            y: velocityY * INERTIA_SECONDS,
+          };
+          animateCamera(
+            panCamera(liveCamera.get(), offset, size),
+            INERTIA_TIMING,
+          );
+        } else {
+          scheduleOnRN(commitCamera, liveCamera.get());
+        }
+      });
+    const pinch = Gesture.Pinch()
+      .withTestId('map-pinch')
+      .onChange(({scaleChange, focalX, focalY}) => {
+        liveCamera.set(
+          zoomCamera(
+            liveCamera.get(),
+            scaleChange,
+            {x: focalX, y: focalY},
+            size,
+          ),
+        );
+      });
+    return Gesture.Simultaneous(pan, pinch);
+  }, [animateCamera, commitCamera, isMotionReduced, liveCamera, size]);
+
+  const moveCamera = useCallback(
+    (target: Camera) => animateCamera(clampCamera(target, size), MOVE_TIMING),
+    [animateCamera, size],
+  );
+
+  return {liveCamera, settledCamera, cameraGesture, moveCamera};
+}
