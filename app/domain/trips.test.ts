@@ -4,6 +4,7 @@ import {
   getRemainingPhotoCount,
   getTripErrors,
   isUpcoming,
+  setTripCountries,
 } from './trips';
 
 const VALID_INPUT = {
@@ -64,6 +65,19 @@ test('addTripCity adds the country of the city once', () => {
   ].reduce(addTripCity, {countryIso2s: ['KR'], cityIds: []});
 
   expect(places).toEqual({countryIso2s: ['KR', 'JP'], cityIds: [1, 2]});
+});
+
+test('setTripCountries removes the cities of a removed country', () => {
+  const places = {countryIso2s: ['JP', 'KR'], cityIds: [1, 2]};
+  const cities = [
+    {id: 1, countryIso2: 'JP'},
+    {id: 2, countryIso2: 'KR'},
+  ];
+
+  expect(setTripCountries(places, ['KR'], cities)).toEqual({
+    countryIso2s: ['KR'],
+    cityIds: [2],
+  });
 });
 
 test('getAddedPlaces omits the saved places', () => {

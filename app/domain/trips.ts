@@ -126,6 +126,33 @@ export function addTripCity(
   };
 }
 
+/** Returns the entries of `cities` that `cityIds` lists, in its order. */
+export function selectTripCities(
+  cityIds: readonly number[],
+  cities: readonly City[],
+): City[] {
+  const citiesById = new Map(cities.map(city => [city.id, city]));
+  return cityIds.flatMap(id => citiesById.get(id) ?? []);
+}
+
+/** Returns `places` with the countries `countryIso2s`. A removed country takes its `cities` with it. */
+export function setTripCountries(
+  places: TripPlaces,
+  countryIso2s: readonly string[],
+  cities: readonly Pick<City, 'id' | 'countryIso2'>[],
+): TripPlaces {
+  const removedIso2s = places.countryIso2s.filter(
+    iso2 => !countryIso2s.includes(iso2),
+  );
+  const removedCityIds = cities
+    .filter(city => removedIso2s.includes(city.countryIso2))
+    .map(city => city.id);
+  return {
+    countryIso2s,
+    cityIds: places.cityIds.filter(id => !removedCityIds.includes(id)),
+  };
+}
+
 export type TripPlaceReference = Omit<TripPlace, 'tripId'>;
 
 export function toPlaceReferences(places: TripPlaces): TripPlaceReference[] {

@@ -1,12 +1,22 @@
 import type {ReactElement} from 'react';
 
-import {Screen} from '../../ui/Screen';
-import {ScreenHeader} from '../../ui/ScreenHeader';
+import type {ScreenProps} from '../../navigation/routes';
+import {TripLoader} from './TripLoader';
+import {PhotoViewer} from './viewer/PhotoViewer';
 
-export function PhotoViewerScreen(): ReactElement {
+export function PhotoViewerScreen({
+  route,
+}: ScreenProps<'PhotoViewer'>): ReactElement {
+  const {tripId, initialIndex} = route.params;
   return (
-    <Screen>
-      <ScreenHeader title="" />
-    </Screen>
+    <TripLoader tripId={tripId}>
+      {({trip, photos}) => (
+        <PhotoViewer
+          title={trip.name}
+          photos={photos}
+          initialIndex={initialIndex}
+        />
+      )}
+    </TripLoader>
   );
 }

@@ -1,12 +1,15 @@
 import type {ReactElement} from 'react';
 
-import {Screen} from '../../ui/Screen';
-import {ScreenHeader} from '../../ui/ScreenHeader';
+import type {ScreenProps} from '../../navigation/routes';
+import {TripDetail} from './detail/TripDetail';
+import {TripLoader} from './TripLoader';
 
-export function TripDetailScreen(): ReactElement {
+export function TripDetailScreen({
+  route,
+}: ScreenProps<'TripDetail'>): ReactElement {
   return (
-    <Screen>
-      <ScreenHeader title="" />
-    </Screen>
+    <TripLoader tripId={route.params.tripId}>
+      {details => <TripDetail details={details} />}
+    </TripLoader>
   );
 }

@@ -1,12 +1,19 @@
 import type {ReactElement} from 'react';
 
-import {Screen} from '../../ui/Screen';
-import {ScreenHeader} from '../../ui/ScreenHeader';
+import type {ScreenProps} from '../../navigation/routes';
+import {TripForm} from './editor/TripForm';
+import {TripLoader} from './TripLoader';
 
-export function TripEditorScreen(): ReactElement {
+export function TripEditorScreen({
+  route,
+}: ScreenProps<'TripEditor'>): ReactElement {
+  const tripId = route.params?.tripId;
+  if (tripId === undefined) {
+    return <TripForm savedDetails={null} />;
+  }
   return (
-    <Screen>
-      <ScreenHeader title="" />
-    </Screen>
+    <TripLoader tripId={tripId}>
+      {details => <TripForm savedDetails={details} />}
+    </TripLoader>
   );
 }

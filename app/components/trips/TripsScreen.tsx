@@ -1,12 +1,79 @@
-import type {ReactElement} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {type ReactElement, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 
+import {countDistinctDays} from '../../domain/dates';
 import {TopBar} from '../../navigation/TopBar';
+import {SPACING} from '../../styles/tokens';
+import {ErrorState} from '../../ui/ErrorState';
+import {FloatingAddButton} from '../../ui/FloatingAddButton';
+import {LoadingState} from '../../ui/LoadingState';
 import {Screen} from '../../ui/Screen';
+import {SegmentedControl} from '../../ui/SegmentedControl';
+import {TabTitle} from '../../ui/TabTitle';
+import {TripList} from './list/TripList';
+import {Timeline} from './timeline/Timeline';
+import {useTrips} from './useTrips';
+
+type ViewMode = 'list' | 'timeline';
 
 export function TripsScreen(): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {data: trips, isError, refetch} = useTrips();
+  const [viewMode, setViewMode] = useState<ViewMode>('list');
+
+  const subtitle = useMemo(
+    () =>
+      trips?.length
+        ? `${t('trips.tripCount', {count: trips.length})} · ${t('trips.daysAbroad', {count: countDistinctDays(trips)})}`
+        : undefined,
+    [t, trips],
+  );
+
+  function renderContent(): ReactElement {
+    if (isError) {
+      return <ErrorState onRetry={refetch} />;
+    }
+    if (!trips) {
+      return <LoadingState />;
+    }
+    return viewMode === 'list' ? (
+      <TripList trips={trips} />
+    ) : (
+      <Timeline trips={trips} />
+    );
+  }
+
   return (
     <Screen>
       <TopBar />
+      <View style={styles.title}>
+        <TabTitle
+          title={t('tabs.trips')}
+          subtitle={subtitle}
+          trailing={
+            <SegmentedControl<ViewMode>
+              options={[
+                {value: 'list', label: t('trips.list')},
+                {value: 'timeline', label: t('trips.timeline.title')},
+              ]}
+              value={viewMode}
+              onChange={setViewMode}
+            />
+          }
+        />
+      </View>
+      {renderContent()}
+      <FloatingAddButton
+        label={t('trips.newTrip')}
+        onPress={() => navigation.navigate('TripEditor')}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  title: {paddingHorizontal: SPACING.lg},
+});

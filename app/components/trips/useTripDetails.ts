@@ -1,7 +1,7 @@
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 
 import type {City} from '../../domain/places';
-import type {TripSummary} from '../../domain/trips';
+import {selectTripCities, type TripSummary} from '../../domain/trips';
 import type {TripPhoto} from '../../domain/userData';
 import {type Databases, useDatabases} from '../../providers/DatabasesContext';
 import {QUERY_KEYS} from '../../providers/queryClient';
@@ -27,17 +27,17 @@ async function loadTripDetails(
     getTripPhotos(userDatabase, tripId),
     getCitiesByIds(referenceDatabase, trip.cityIds),
   ]);
-  cities.sort(
-    (left, right) => trip.cityIds.indexOf(left.id) - trip.cityIds.indexOf(right.id),
-  );
-  return {trip, photos, cities};
+  return {trip, photos, cities: selectTripCities(trip.cityIds, cities)};
 }
 
 /** The data is null if no trip has `tripId`. */
-export function useTripDetails(tripId: string): UseQueryResult<TripDetails | null> {
+export function useTripDetails(
+  tripId: string,
+): UseQueryResult<TripDetails | null> {
   const databases = useDatabases();
   return useQuery({
     queryKey: [...QUERY_KEYS.trips, tripId],
     queryFn: () => loadTripDetails(databases, tripId),
+    gcTime: 0,
   });
 }

@@ -1,0 +1,29 @@
+import {useScrollToTop} from '@react-navigation/native';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import {type ReactElement, useRef} from 'react';
+import {StyleSheet} from 'react-native';
+
+import {SPACING} from '../../styles/tokens';
+import {ADD_BUTTON_CLEARANCE} from '../../ui/FloatingAddButton';
+
+/** A tab's list: it clears the add button, and scrolls to the top on a second tap of the tab. */
+export function TabList<Item>(listProps: FlashListProps<Item>): ReactElement {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
+  return (
+    <FlashList
+      ref={listRef}
+      maintainVisibleContentPosition={{disabled: true}}
+      contentContainerStyle={styles.content}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {paddingHorizontal: SPACING.lg, paddingBottom: ADD_BUTTON_CLEARANCE},
+});

@@ -1,0 +1,74 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import type {Trip} from '../../../domain/userData';
+import {createThemedStyles} from '../../../styles/createThemedStyles';
+import {SHADOWS, SPACING} from '../../../styles/tokens';
+import {AppText} from '../../../ui/AppText';
+import {IconButton} from '../../../ui/IconButton';
+
+interface TripToolbarProps {
+  trip: Trip;
+  /** Gives the toolbar a background and the trip's name, once content scrolls under it. */
+  isFilled: boolean;
+}
+
+export function TripToolbar({trip, isFilled}: TripToolbarProps): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const {top} = useSafeAreaInsets();
+  const variant = isFilled ? 'muted' : 'floating';
+  return (
+    <View
+      style={[
+        styles.toolbar,
+        isFilled ? styles.filled : styles.transparent,
+        {paddingTop: top + SPACING.sm},
+      ]}>
+      <IconButton
+        icon="chevron-left"
+        label={t('common.back')}
+        variant={variant}
+        onPress={() => navigation.goBack()}
+      />
+      {isFilled && (
+        <AppText
+          variant="subheading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}>
+          {trip.name}
+        </AppText>
+      )}
+      <IconButton
+        icon="pencil-outline"
+        label={t('trips.editTrip')}
+        variant={variant}
+        onPress={() => navigation.navigate('TripEditor', {tripId: trip.id})}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  toolbar: {
+    position: 'absolute',
+    top: 0,
+    start: 0,
+    end: 0,
+    zIndex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.sm,
+  },
+  transparent: {pointerEvents: 'box-none'},
+  filled: {backgroundColor: colors.background, boxShadow: SHADOWS.card},
+  title: {flex: 1},
+}));

@@ -1,0 +1,85 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import type {TripSummary} from '../../../domain/trips';
+import {useCities} from '../../../hooks/useCities';
+import {useFormatters} from '../../../providers/LocaleProvider';
+import {SPACING} from '../../../styles/tokens';
+import {AppText} from '../../../ui/AppText';
+import {Card} from '../../../ui/Card';
+import {Touchable} from '../../../ui/Touchable';
+import {Badge} from '../Badge';
+import {FlagRow} from '../FlagRow';
+import {TripMap} from '../TripMap';
+import {TripPhotoImage} from '../TripPhotoImage';
+import {UpcomingBadge} from '../UpcomingBadge';
+import {useDescribeDates} from '../useDescribeDates';
+import {useTripLabel} from '../useTripLabel';
+
+interface TripCardProps {
+  trip: TripSummary;
+}
+
+export const TripCard = memo(function TripCardView({
+  trip,
+}: TripCardProps): ReactElement {
+  const navigation = useNavigation();
+  const {formatNumber} = useFormatters();
+  const describeDates = useDescribeDates();
+  const label = useTripLabel(trip);
+  const cities = useCities(trip.coverUri ? [] : trip.cityIds);
+  // In a recycled card, the placeholder data is another trip's.
+  const mapCities = cities.isPlaceholderData ? undefined : cities.data;
+
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => navigation.navigate('TripDetail', {tripId: trip.id})}
+      style={styles.target}>
+      <Card>
+        <View style={styles.cover}>
+          {trip.coverUri ? (
+            <TripPhotoImage localUri={trip.coverUri} />
+          ) : (
+            <TripMap countryIso2s={trip.countryIso2s} cities={mapCities} />
+          )}
+          <View style={styles.leadingBadge}>
+            <UpcomingBadge trip={trip} />
+          </View>
+          {trip.photoCount > 0 && (
+            <Badge
+              icon="image-multiple-outline"
+              label={formatNumber(trip.photoCount)}
+            />
+          )}
+        </View>
+        <View style={styles.caption}>
+          <View style={styles.texts}>
+            <AppText variant="subheading" numberOfLines={2}>
+              {trip.name}
+            </AppText>
+            <AppText variant="caption" color="textMuted">
+              {describeDates(trip)}
+            </AppText>
+          </View>
+          <FlagRow iso2s={trip.countryIso2s} />
+        </View>
+      </Card>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  target: {marginBottom: SPACING.md},
+  cover: {height: 148, flexDirection: 'row', padding: SPACING.md},
+  leadingBadge: {flex: 1},
+  caption: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  texts: {flex: 1},
+});

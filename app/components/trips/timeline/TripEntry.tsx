@@ -1,0 +1,79 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import type {TripSummary} from '../../../domain/trips';
+import {RADIUS, SPACING} from '../../../styles/tokens';
+import {AppText} from '../../../ui/AppText';
+import {Card} from '../../../ui/Card';
+import {Touchable} from '../../../ui/Touchable';
+import {FlagRow} from '../FlagRow';
+import {TripMap} from '../TripMap';
+import {TripPhotoImage} from '../TripPhotoImage';
+import {UpcomingBadge} from '../UpcomingBadge';
+import {useDescribeDates} from '../useDescribeDates';
+import {useTripLabel} from '../useTripLabel';
+import {TimelineNode} from './TimelineNode';
+
+interface TripEntryProps {
+  trip: TripSummary;
+}
+
+export function TripEntry({trip}: TripEntryProps): ReactElement {
+  const navigation = useNavigation();
+  const describeDates = useDescribeDates();
+  const label = useTripLabel(trip);
+  return (
+    <TimelineNode variant="trip">
+      <Touchable
+        aria-label={label}
+        onPress={() => navigation.navigate('TripDetail', {tripId: trip.id})}>
+        <Card style={styles.card}>
+          <View style={styles.thumbnail}>
+            {trip.coverUri ? (
+              <TripPhotoImage localUri={trip.coverUri} />
+            ) : (
+              <TripMap countryIso2s={trip.countryIso2s} />
+            )}
+          </View>
+          <View style={styles.texts}>
+            <AppText variant="bodyStrong" numberOfLines={2}>
+              {trip.name}
+            </AppText>
+            <AppText variant="caption" color="textMuted">
+              {describeDates(trip)}
+            </AppText>
+            <View style={styles.badges}>
+              <FlagRow iso2s={trip.countryIso2s} />
+              <UpcomingBadge trip={trip} />
+            </View>
+          </View>
+        </Card>
+      </Touchable>
+    </TimelineNode>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.sm,
+  },
+  thumbnail: {
+    width: 72,
+    height: 72,
+    overflow: 'hidden',
+    borderRadius: RADIUS.md,
+  },
+  texts: {flex: 1},
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+    marginTop: SPACING.xs,
+  },
+});
