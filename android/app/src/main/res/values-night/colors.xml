@@ -1,0 +1,3 @@
+<resources>
+  <color name="accent">#FF7F50</color>
+</resources>

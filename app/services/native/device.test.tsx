@@ -1,0 +1,48 @@
+import {reloadAppAsync} from 'expo';
+import {NavigationBar} from 'expo-navigation-bar';
+import {I18nManager, Platform} from 'react-native';
+
+import {device} from './device';
+
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  reloadAppAsync: jest.fn(),
+}));
+jest.mock('expo-navigation-bar', () => ({
+  NavigationBar: {setStyle: jest.fn()},
+}));
+jest.mock('expo-system-ui', () => ({setBackgroundColorAsync: async () => {}}));
+jest.mock('react-native-bootsplash', () => ({}));
+jest.mock('react-native-localize', () => ({}));
+
+test.each([true, false])(
+  'restartWithDirection(%s) overrides the system direction before it reloads',
+  async isRightToLeft => {
+    const settings = {};
+    jest
+      .spyOn(I18nManager, 'allowRTL')
+      .mockImplementation(value => (settings.isAllowed = value));
+    jest
+      .spyOn(I18nManager, 'forceRTL')
+      .mockImplementation(value => (settings.isForced = value));
+    let settingsAtReload;
+    reloadAppAsync.mockImplementation(
+      async () => (settingsAtReload = {...settings}),
+    );
+
+    await device.restartWithDirection(isRightToLeft);
+
+    expect(settingsAtReload).toEqual({
+      isAllowed: isRightToLeft,
+      isForced: isRightToLeft,
+    });
+  },
+);
+
+test('setSystemColors gives a dark theme light navigation buttons on Android only', () => {
+  device.setSystemColors('#000000', true);
+
+  expect(NavigationBar.setStyle.mock.calls).toEqual(
+    Platform.OS === 'android' ? [['light']] : [],
+  );
+});
