@@ -12,6 +12,8 @@ export interface Device {
   setSystemColors(backgroundColor: string, isDark: boolean): void;
   hideLaunchScreen(): Promise<void>;
   openAppSettings(): Promise<void>;
+  /** Prevents auto-lock, which would suspend the app, until the returned function is called. */
+  keepScreenAwake(): () => void;
   playLightHaptic(): void;
   createUuid(): string;
 }
