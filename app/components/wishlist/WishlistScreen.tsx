@@ -1,12 +1,107 @@
-import type {ReactElement} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 
+import {
+  filterWishItems,
+  WISH_FILTERS,
+  type WishFilter,
+} from '../../domain/wishes';
 import {TopBar} from '../../navigation/TopBar';
+import {SPACING} from '../../styles/tokens';
+import {Button} from '../../ui/Button';
+import {EmptyState} from '../../ui/EmptyState';
+import {ErrorState} from '../../ui/ErrorState';
+import {FloatingAddButton} from '../../ui/FloatingAddButton';
+import {LoadingState} from '../../ui/LoadingState';
 import {Screen} from '../../ui/Screen';
+import {SegmentedControl} from '../../ui/SegmentedControl';
+import {TabTitle} from '../../ui/TabTitle';
+import {useWishItems} from './useWishItems';
+import {WishCardList} from './WishCardList';
 
 export function WishlistScreen(): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {data: items = [], status, refetch} = useWishItems();
+  const [filter, setFilter] = useState<WishFilter>('all');
+  const hasItems = items.length > 0;
+
+  function openNewItem(): void {
+    // The Done filter would hide the item that is about to be added.
+    setFilter(filter === 'done' ? 'all' : filter);
+    navigation.navigate('WishEditor');
+  }
+
+  function renderContent(): ReactElement {
+    if (status === 'pending') {
+      return <LoadingState />;
+    }
+    if (status === 'error') {
+      return <ErrorState onRetry={refetch} />;
+    }
+    if (!hasItems) {
+      return (
+        <EmptyState
+          icon="heart-outline"
+          title={t('wishlist.empty.all.title')}
+          message={t('wishlist.empty.all.message')}>
+          <Button icon="plus" label={t('wishlist.add')} onPress={openNewItem} />
+        </EmptyState>
+      );
+    }
+    const visibleItems = filterWishItems(items, filter);
+    if (visibleItems.length === 0) {
+      return (
+        <EmptyState
+          icon={
+            filter === 'open'
+              ? 'party-popper'
+              : 'checkbox-marked-circle-outline'
+          }
+          title={t(`wishlist.empty.${filter}.title`)}
+          message={t(`wishlist.empty.${filter}.message`)}
+        />
+      );
+    }
+    return <WishCardList key={filter} items={visibleItems} />;
+  }
+
+  const summary = t('wishlist.summary', {
+    doneCount: filterWishItems(items, 'done').length,
+    totalCount: items.length,
+  });
+
   return (
     <Screen>
       <TopBar />
+      <View style={styles.header}>
+        <TabTitle
+          title={t('tabs.wishlist')}
+          subtitle={hasItems ? summary : undefined}
+          trailing={
+            hasItems && (
+              <SegmentedControl
+                options={WISH_FILTERS.map(value => ({
+                  value,
+                  label: t(`wishlist.filters.${value}`),
+                }))}
+                value={filter}
+                onChange={setFilter}
+              />
+            )
+          }
+        />
+      </View>
+      {renderContent()}
+      {hasItems && (
+        <FloatingAddButton label={t('wishlist.add')} onPress={openNewItem} />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: {paddingHorizontal: SPACING.lg},
+});
