@@ -1,5 +1,6 @@
 import {format} from 'date-fns/format';
 
+import {toLocalDate} from '../domain/dates';
 import type {Locale} from '../domain/locales';
 import type {CalendarDate, DateRange, Timestamp} from '../domain/userData';
 import {getDatePatterns} from './datePatterns';
@@ -29,8 +30,7 @@ export function createFormatters(locale: Locale): Formatters {
   const options = {locale: LOCALE_LOADERS[locale]().dateLocale};
 
   function formatWithPattern(date: CalendarDate, pattern: string): string {
-    // Local noon is inside the calendar date, whatever the daylight-saving rule.
-    return format(new Date(`${date}T12:00:00`), pattern, options);
+    return format(toLocalDate(date), pattern, options);
   }
 
   function formatDateRange({startDate, endDate}: DateRange): string {
