@@ -24,7 +24,7 @@ test('Arabic lays the tabs out from right to left', async () => {
 
   const firstTabBox = await page.getByRole('tab').first().boundingBox();
 
-  expect(firstTabBox.x).toBeGreaterThan(300);
+  expect(firstTabBox?.x).toBeGreaterThan(300);
 });
 
 test('the browser resizer limits the long edge', async () => {

@@ -18,6 +18,7 @@ export function BrowserDatePicker({
 }: DatePickerProps): ReactElement {
   const {t} = useTranslation();
   const {colors, isDark} = useTheme();
+  const colorScheme = isDark ? 'dark' : 'light';
   const [date, setDate] = useState(value);
   const isValid = isCalendarDate(date) && date <= (maximumDate ?? date);
 
@@ -34,7 +35,7 @@ export function BrowserDatePicker({
           ...INPUT_STYLE,
           backgroundColor: colors.surfaceMuted,
           color: colors.text,
-          colorScheme: isDark ? 'dark' : 'light',
+          colorScheme,
         }}
       />
       <View testID="date-picker-confirm">

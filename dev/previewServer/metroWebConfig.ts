@@ -9,7 +9,7 @@ export async function loadMetroWebConfig(): Promise<ConfigT> {
     resolver: {
       platforms: [...phoneConfig.resolver.platforms, 'web'],
       // The icon package imports expo-font optionally, and the app does not use it.
-      blockList: [phoneConfig.resolver.blockList, /\/expo-font\//].flat(),
+      blockList: [phoneConfig.resolver.blockList ?? [], /\/expo-font\//].flat(),
       resolveRequest: (context, moduleName, platform) =>
         context.resolveRequest(
           {

@@ -15,7 +15,9 @@
         margin: 0;
         overflow: hidden;
       }
+      /* Unlike hidden overflow, clipped overflow cannot be scrolled towards a sheet that is still off screen. */
       #root {
+        overflow: clip;
         display: flex;
       }
       * {
