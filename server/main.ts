@@ -50,7 +50,7 @@ async function startServer(): Promise<void> {
   scheduleCleanup(server, database);
 
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => stopServer(server));
+    process.on(signal, () => stopServer(server));
   }
   await server.listen({host: config.host, port: config.port});
 }
