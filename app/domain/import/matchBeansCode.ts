@@ -7,20 +7,25 @@ import {
   type PlaceMatch,
 } from './gazetteer';
 
-/** beans uses GADM's codes for territories without an ISO code. */
-const ISO2_BY_GADM_CODE: Record<string, string | undefined> = {
-  XKO: 'XK',
-  ZNC: 'XC',
-};
+/** beans uses GADM's codes, which differ from ISO's for these territories. */
+const ISO2_BY_GADM_CODE = new Map(
+  Object.entries({
+    CHN_HK: 'HK',
+    CHN_MO: 'MO',
+    XKO: 'XK',
+    ZNC: 'XC',
+  }),
+);
 
 /** The regions whose beans code is neither their HASC code nor their ISO 3166-2 code. */
 const REGION_IDS_BY_CODE: Record<string, string | undefined> = {
+  DEU_BR: 'DE-BB',
   FRA_AC: 'FR-NAQ',
   FRA_AO: 'FR-GES',
   FRA_AR: 'FR-ARA',
   FRA_BF: 'FR-BFC',
   FRA_BT: 'FR-BRE',
-  FRA_CE: 'FR-20R',
+  FRA_CE: 'FR-COR',
   FRA_CN: 'FR-CVL',
   FRA_IF: 'FR-IDF',
   FRA_LP: 'FR-OCC',
@@ -32,8 +37,11 @@ const REGION_IDS_BY_CODE: Record<string, string | undefined> = {
   ESP_MU: 'ES-MC',
   ESP_NA: 'ES-NC',
   ESP_PM: 'ES-IB',
+  IND_AP: 'IN-AP',
   ITA_16: 'IT-75',
   ITA_19: 'IT-82',
+  RUS_MoscowCity: 'RU-MOW',
+  RUS_MS: 'RU-MOS',
 };
 
 /** Elsewhere an ISO look-up would be wrong: CHN_HA is Hainan, and ISO CN-HA is Henan. */
@@ -60,9 +68,9 @@ export function matchBeansCode(
   code: string,
   gazetteer: Gazetteer,
 ): PlaceMatch[] {
-  const [countryCode] = code.split('_');
+  const countryCode = ISO2_BY_GADM_CODE.has(code) ? code : code.split('_')[0];
   const iso2 = gazetteer.findCountryByCode(
-    ISO2_BY_GADM_CODE[countryCode.toUpperCase()] ?? countryCode,
+    ISO2_BY_GADM_CODE.get(countryCode) ?? countryCode,
   );
   if (iso2 === undefined) {
     return [createMatch(code, [])];

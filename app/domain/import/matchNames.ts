@@ -1,4 +1,4 @@
-import type {CityMatch} from '../places';
+import type {CityMatch, Region} from '../places';
 import type {MarkKind} from '../userData';
 import {
   createCountryPlace,
@@ -14,7 +14,7 @@ import {
   createRegionTest,
   findCountryIso2s,
 } from './qualifiers';
-import {MAJOR_CITY_POPULATION, rankPlaces} from './rankPlaces';
+import {isMajorCity, rankPlaces} from './rankPlaces';
 
 export interface NameMatch
   extends PlaceMatch, Pick<NameToken, 'status' | 'year'> {}
@@ -58,11 +58,23 @@ function findCities(token: NameToken, scope: MatchScope): CityMatch[] {
     : [];
 }
 
+function findRegions(token: NameToken, scope: MatchScope): Region[] {
+  return scope.gazetteer
+    .findRegions(token.text)
+    .filter(region => isInScope(region.countryIso2, token, scope));
+}
+
 /** Reads a country name that punctuation split: "Korea, South", "Korea (Republic of)". */
 function readSplitCountry(
   tokens: readonly NameToken[],
   {gazetteer}: MatchScope,
 ): Reading | null {
+  const isCountry = ({text}: NameToken): boolean =>
+    findCountryIso2s(text, gazetteer).length > 0;
+  // Joined, "IN, DE" would spell India in French.
+  if (tokens.slice(0, 2).every(isCountry)) {
+    return null;
+  }
   for (let tokenCount = tokens.length; tokenCount > 1; tokenCount--) {
     const [first, ...rest] = tokens
       .slice(0, tokenCount)
@@ -89,7 +101,12 @@ function readCountry(
   const namedIso2s = findCountryIso2s(token.text, gazetteer);
   const flaggedIso2s = namedIso2s.filter(iso2 => iso2 === token.flagIso2);
   const iso2s = flaggedIso2s.length > 0 ? flaggedIso2s : namedIso2s;
-  if (iso2s.length === 0) {
+  // Beside the flag of the United States, Georgia is the state.
+  const isFlaggedRegion =
+    token.flagIso2 !== undefined &&
+    flaggedIso2s.length === 0 &&
+    findRegions(token, scope).length > 0;
+  if (iso2s.length === 0 || isFlaggedRegion) {
     return null;
   }
   const candidates = iso2s.map(createCountryPlace);
@@ -121,15 +138,6 @@ function readCountry(
   };
 }
 
-function isMajorCity(text: string, {gazetteer}: MatchScope): boolean {
-  return gazetteer
-    .findCities(text)
-    .some(
-      ({city, alternateName}) =>
-        alternateName === null && city.population >= MAJOR_CITY_POPULATION,
-    );
-}
-
 /** Reads a city or a region, and the following tokens that name its region or country. */
 function readCityOrRegion(
   [token, ...nextTokens]: readonly NameToken[],
@@ -137,9 +145,7 @@ function readCityOrRegion(
 ): Reading {
   const {gazetteer} = scope;
   let cities = findCities(token, scope);
-  let regions = gazetteer
-    .findRegions(token.text)
-    .filter(region => isInScope(region.countryIso2, token, scope));
+  let regions = findRegions(token, scope);
   let candidates = rankPlaces(cities, regions);
   let tokenCount = 1;
 
@@ -164,7 +170,11 @@ function readCityOrRegion(
     const isRedirected =
       candidates.length === 1 &&
       candidates[0].refId !== qualifiedCandidates[0].refId;
-    if (isRedirected && countryIso2s.length === 0 && isMajorCity(text, scope)) {
+    if (
+      isRedirected &&
+      countryIso2s.length === 0 &&
+      gazetteer.findCities(text).some(isMajorCity)
+    ) {
       return {tokenCount, candidates: [...candidates, ...qualifiedCandidates]};
     }
     candidates = qualifiedCandidates;

@@ -2,6 +2,9 @@ import type {City} from '../places';
 import {foldText} from '../textSearch';
 import type {Gazetteer} from './gazetteer';
 
+/** Where people write a region's code after a city. Elsewhere, "Berlin, US" would match SV-US in El Salvador. */
+const REGION_CODE_COUNTRIES = ['AU', 'BR', 'CA', 'CH', 'DE', 'IN', 'MX', 'US'];
+
 /** Returns the countries that `text` names or is the code of. */
 export function findCountryIso2s(
   text: string,
@@ -18,7 +21,10 @@ export function createRegionTest(
 ): (city: City) => boolean {
   const foldedText = foldText(text);
   const code = foldedText.replace(/ /g, '').toUpperCase();
-  const namedRegions = gazetteer.findRegions(text);
+  const regionIds = [
+    ...gazetteer.findRegions(text).map(region => region.id),
+    ...REGION_CODE_COUNTRIES.map(iso2 => `${iso2}-${code}`),
+  ];
 
   return ({admin1, countryIso2}) => {
     if (admin1 === null) {
@@ -30,10 +36,8 @@ export function createRegionTest(
     return gazetteer
       .findRegions(admin1)
       .some(
-        ({id}) =>
-          id === `${countryIso2}-${code}` ||
-          (id.startsWith(countryIso2) &&
-            namedRegions.some(region => region.id === id)),
+        region =>
+          region.countryIso2 === countryIso2 && regionIds.includes(region.id),
       );
   };
 }

@@ -6,7 +6,7 @@ const DOMINANCE_RATIO = 5;
 /** Alternate names include nicknames and former names, so such a match counts for less. */
 const ALTERNATE_NAME_WEIGHT = 0.1;
 /** From this size, a name means the city and not the region: Kyoto, New York. */
-export const MAJOR_CITY_POPULATION = 100_000;
+const MAJOR_CITY_POPULATION = 100_000;
 /** Under this size, a name means the region and not the city: California, Texas. */
 const MINOR_CITY_POPULATION = 15_000;
 const MAX_CANDIDATE_COUNT = 30;
@@ -16,6 +16,10 @@ function getWeight({city, alternateName}: CityMatch): number {
   return (
     (city.population + 1) * (alternateName === null ? 1 : ALTERNATE_NAME_WEIGHT)
   );
+}
+
+export function isMajorCity(cityMatch: CityMatch): boolean {
+  return getWeight(cityMatch) >= MAJOR_CITY_POPULATION;
 }
 
 /** Returns the one place that a name clearly means, or else its candidates, most likely first. */

@@ -10,6 +10,12 @@ import {loadRegionNames} from '../reference/outlineAssets';
 /** Maps `createNameKey(name)` to the ids of the places with that name. */
 type NameIndex = Map<string, string[]>;
 
+/** English names that the reference data lacks. With the first, "Congo" has two candidates and the user chooses. */
+const ADDED_NAMES: Record<string, string[] | undefined> = {
+  CD: ['Congo'],
+  'US-DC': ['District of Columbia'],
+};
+
 const countryIndexes = new Map<Locale, NameIndex>();
 const regionIndexes = new Map<Locale, NameIndex>();
 
@@ -21,11 +27,13 @@ export function createNameKey(name: string): string {
 }
 
 function createIndex(
+  locale: Locale,
   namesById: readonly (readonly [string, readonly string[]])[],
 ): NameIndex {
   const index: NameIndex = new Map();
   for (const [id, names] of namesById) {
-    for (const key of new Set(names.map(createNameKey))) {
+    const addedNames = locale === 'en' ? (ADDED_NAMES[id] ?? []) : [];
+    for (const key of new Set([...names, ...addedNames].map(createNameKey))) {
       index.set(key, [...(index.get(key) ?? []), id]);
     }
   }
@@ -36,6 +44,7 @@ function getCountryIndex(locale: Locale): NameIndex {
   const index =
     countryIndexes.get(locale) ??
     createIndex(
+      locale,
       getCountries().map(({iso2}) => [
         iso2,
         [getCountryName(iso2, locale), ...getCountryAliases(iso2, locale)],
@@ -49,6 +58,7 @@ function getRegionIndex(locale: Locale): NameIndex {
   const index =
     regionIndexes.get(locale) ??
     createIndex(
+      locale,
       Object.entries(loadRegionNames()).map(([id, names]) => [
         id,
         [names[locale] ?? names.en],

@@ -9,7 +9,7 @@ import {SNAPSHOT_FILE_NAME} from '../backup/archiveFormat';
 import {assertFreeSpace} from '../backup/temporaryFiles';
 import {DiskFullError, type FileSystem} from '../platform/FileSystem';
 import type {ImportContext} from './ImportContext';
-import {readTextFile} from './readImportFile';
+import {readTextFile} from './readTextFile';
 
 const TRIP_FILE_NAME = 'trip.json';
 /** An export has `trip/<trip>/trip.json`. Packing it again can add a directory or two above. */

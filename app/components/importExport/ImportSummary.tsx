@@ -1,0 +1,100 @@
+import {useMemo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import type {ImportPlan} from '../../domain/import/planImport';
+import {computeWorldProgress} from '../../domain/progress';
+import {MARK_KINDS} from '../../domain/userData';
+import {getCountries} from '../../services/reference/countries';
+import {RADIUS, SPACING} from '../../styles/tokens';
+import {AppText} from '../../ui/AppText';
+import {Card} from '../../ui/Card';
+import type {MapFrame} from '../map/mapFrame';
+import {StaticMap} from '../map/StaticMap';
+import {ProgressFigure} from '../marks/ProgressFigure';
+import {useMarks} from '../marks/useMarks';
+import {joinDetails} from './placeLabels';
+
+const WORLD_FRAME: MapFrame = {kind: 'world'};
+
+interface ImportSummaryProps {
+  changes: ImportPlan;
+  caption?: string;
+}
+
+/** The user's map and count with `changes` applied, and the number of changes of each kind. */
+export function ImportSummary({
+  changes,
+  caption,
+}: ImportSummaryProps): ReactElement {
+  const {t} = useTranslation();
+  const savedMarks = useMarks('country');
+  const countryMarks = useMemo(() => {
+    const marks = new Map(savedMarks);
+    for (const {key, place, value} of changes.marks) {
+      if (place.kind === 'country') {
+        marks.set(place.refId, {
+          id: key,
+          kind: 'country',
+          refId: place.refId,
+          updatedAt: '',
+          ...value,
+        });
+      }
+    }
+    return marks;
+  }, [savedMarks, changes]);
+  const {visitedCount, percentage} = computeWorldProgress(
+    getCountries(),
+    countryMarks,
+  );
+
+  const counts = [
+    ...MARK_KINDS.map(
+      kind =>
+        [
+          kind,
+          changes.marks.filter(({place}) => place.kind === kind).length,
+        ] as const,
+    ),
+    ['trip', changes.trips.length],
+    [
+      'photo',
+      changes.trips.reduce((count, trip) => count + trip.photoCount, 0),
+    ],
+  ] as const;
+  const countsText = joinDetails(
+    counts.map(
+      ([name, count]) => count > 0 && t(`importExport.counts.${name}`, {count}),
+    ),
+  );
+
+  return (
+    <Card>
+      <View style={styles.map}>
+        <StaticMap frame={WORLD_FRAME} countryStatuses={countryMarks} />
+      </View>
+      <View accessible style={styles.texts}>
+        {Boolean(caption) && (
+          <AppText variant="caption" color="textMuted">
+            {caption}
+          </AppText>
+        )}
+        <ProgressFigure visitedCount={visitedCount} percentage={percentage} />
+        <AppText variant="bodyStrong">
+          {countsText || t('importExport.preview.nothingNew')}
+        </AppText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: {
+    aspectRatio: 2.1,
+    overflow: 'hidden',
+    borderTopStartRadius: RADIUS.lg,
+    borderTopEndRadius: RADIUS.lg,
+  },
+  texts: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
+});

@@ -1,0 +1,110 @@
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {getPlaceKey, type Place} from '../../domain/import/gazetteer';
+import type {ImportChoices} from '../../domain/import/importChoices';
+import type {Question} from '../../domain/import/resolveSource';
+import {MARK_STATUSES, type MarkStatus} from '../../domain/userData';
+import {useLocale} from '../../providers/LocaleProvider';
+import {Flag} from '../../ui/Flag';
+import {Icon} from '../../ui/Icon';
+import {ListRow} from '../../ui/ListRow';
+import {RowGroup} from '../../ui/RowGroup';
+import {Sheet} from '../../ui/Sheet';
+import {STATUS_ICONS} from '../marks/statusIcons';
+import {getParentNames, getPlaceName, joinDetails} from './placeLabels';
+import type {ChoiceActions} from './useImportChoices';
+
+interface Option {
+  key: string;
+  leading: ReactNode;
+  title: string;
+  subtitle?: string;
+  isSelected: boolean;
+  onSelect: () => void;
+}
+
+interface QuestionSheetProps {
+  question: Question;
+  choices: ImportChoices;
+  actions: ChoiceActions;
+  onClose: () => void;
+}
+
+export function QuestionSheet({
+  question,
+  choices,
+  actions,
+  onClose,
+}: QuestionSheetProps): ReactElement {
+  const {t} = useTranslation();
+  const locale = useLocale();
+  const isPlaceQuestion = question.type === 'place';
+  const answer = (
+    isPlaceQuestion ? choices.placeAnswers : choices.statusAnswers
+  ).get(question.key);
+
+  const createPlaceOption = (place: Place): Option => ({
+    key: getPlaceKey(place),
+    leading: <Flag iso2={place.countryIso2} />,
+    title: getPlaceName(place, locale),
+    subtitle: joinDetails([
+      place.kind === 'region' && t('importExport.question.region'),
+      getParentNames(place, locale).join(t('common.listSeparator')),
+      Boolean(place.city?.population) &&
+        t('importExport.question.population', {
+          population: place.city?.population,
+        }),
+    ]),
+    isSelected: answer === place,
+    onSelect: () => actions.answerPlace(question.key, place),
+  });
+  const createStatusOption = (status: MarkStatus): Option => ({
+    key: status,
+    leading: <Icon name={STATUS_ICONS[status]} color={status} />,
+    title: t(`status.${status}`),
+    isSelected: answer === status,
+    onSelect: () => actions.answerStatus(question.key, status),
+  });
+  const options: Option[] = [
+    ...(isPlaceQuestion
+      ? question.candidates.map(createPlaceOption)
+      : MARK_STATUSES.map(createStatusOption)),
+    {
+      key: 'none',
+      leading: <Icon name="minus-circle-outline" color="textMuted" />,
+      title: t('importExport.question.leaveOut'),
+      isSelected: answer === null,
+      onSelect: () =>
+        (isPlaceQuestion ? actions.answerPlace : actions.answerStatus)(
+          question.key,
+          null,
+        ),
+    },
+  ];
+
+  return (
+    <Sheet
+      title={question.text}
+      subtitle={t(`importExport.question.${question.type}`)}
+      onClose={onClose}>
+      <RowGroup>
+        {options.map(({key, isSelected, onSelect, ...rowProps}) => (
+          <ListRow
+            key={key}
+            {...rowProps}
+            role="radio"
+            aria-checked={isSelected}
+            trailing={
+              isSelected && <Icon name="check-circle" color="accentText" />
+            }
+            onPress={() => {
+              onSelect();
+              onClose();
+            }}
+          />
+        ))}
+      </RowGroup>
+    </Sheet>
+  );
+}
