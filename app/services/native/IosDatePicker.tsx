@@ -1,7 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {useTheme} from '../../providers/ThemeProvider';
 import {Button} from '../../ui/Button';
@@ -26,34 +26,29 @@ export function IosDatePicker({
 
   return (
     <Sheet title={label} onClose={onCancel}>
-      <View style={styles.content}>
-        <DateTimePicker
-          accessibilityLabel={label}
-          mode="date"
-          display="inline"
-          locale={i18n.language}
-          timeZoneName={PICKER_TIME_ZONE}
-          value={convertToPickerDate(selectedDate)}
-          maximumDate={
-            maximumDate ? convertToPickerDate(maximumDate) : undefined
-          }
-          accentColor={theme.colors.accentText}
-          themeVariant={theme.isDark ? 'dark' : 'light'}
-          onValueChange={(_event, pickerDate) =>
-            setSelectedDate(convertFromPickerDate(pickerDate, maximumDate))
-          }
-          style={styles.calendar}
-        />
-        <Button
-          label={t('common.done')}
-          onPress={() => onConfirm(selectedDate)}
-        />
-      </View>
+      <DateTimePicker
+        accessibilityLabel={label}
+        mode="date"
+        display="inline"
+        locale={i18n.language}
+        timeZoneName={PICKER_TIME_ZONE}
+        value={convertToPickerDate(selectedDate)}
+        maximumDate={maximumDate ? convertToPickerDate(maximumDate) : undefined}
+        accentColor={theme.colors.accentText}
+        themeVariant={theme.isDark ? 'dark' : 'light'}
+        onValueChange={(_event, pickerDate) =>
+          setSelectedDate(convertFromPickerDate(pickerDate, maximumDate))
+        }
+        style={styles.calendar}
+      />
+      <Button
+        label={t('common.done')}
+        onPress={() => onConfirm(selectedDate)}
+      />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {gap: 12},
   calendar: {alignSelf: 'center'},
 });
