@@ -7,6 +7,10 @@ export interface BundleSource {
 const DEVELOPMENT_SOURCE_PATTERN =
   /^(dev|server|scripts|e2e|benchmarks)\/|\.(test|web)\.[jt]sx?$|node_modules\/(react-dom|react-native-web|better-sqlite3|@sqlite\.org|fastify|pg)\//;
 
+/** Reanimated imports these by their full names on every platform. */
+const REANIMATED_WEB_DIRECTORY =
+  'node_modules/react-native-reanimated/src/layoutReanimation/web/';
+
 const NETWORK_API_PATTERN =
   /(?<![.\w])fetch\(|\b(XMLHttpRequest|WebSocket|EventSource)\b/;
 
@@ -22,6 +26,7 @@ const BACKUP_CLIENT_DIRECTORY = 'app/services/api/';
 /** The packages that contain network code, each with the reason that it is acceptable. */
 const REVIEWED_PACKAGES: Record<string, string> = {
   '@react-native-community/netinfo': 'Its reachability probe is off.',
+  '@tanstack/query-core': 'It only has methods named fetch.',
   axios: 'It is the backup client.',
   expo: 'It defines fetch.',
   'react-native': 'It defines XMLHttpRequest and WebSocket.',
@@ -61,7 +66,8 @@ export function findDevelopmentSources(
 ): string[] {
   return sources
     .map(source => source.path)
-    .filter(path => DEVELOPMENT_SOURCE_PATTERN.test(path));
+    .filter(path => DEVELOPMENT_SOURCE_PATTERN.test(path))
+    .filter(path => !path.startsWith(REANIMATED_WEB_DIRECTORY));
 }
 
 /** Returns the paths of `sources` that can make a request other than through the backup client. */

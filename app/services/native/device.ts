@@ -1,6 +1,7 @@
 import {reloadAppAsync} from 'expo';
 import {randomUUID} from 'expo-crypto';
 import {impactAsync, ImpactFeedbackStyle} from 'expo-haptics';
+import {activateKeepAwakeAsync, deactivateKeepAwake} from 'expo-keep-awake';
 import {NavigationBar} from 'expo-navigation-bar';
 import {setBackgroundColorAsync} from 'expo-system-ui';
 import {I18nManager, Linking, Platform} from 'react-native';
@@ -32,6 +33,14 @@ export const device: Device = {
   openAppSettings: () => Linking.openSettings(),
   playLightHaptic: () => {
     impactAsync(ImpactFeedbackStyle.Light).catch(console.warn);
+  },
+  keepScreenAwake: () => {
+    // The screen stays on while any tag is active, so overlapping callers need their own.
+    const tag = randomUUID();
+    activateKeepAwakeAsync(tag).catch(console.warn);
+    return () => {
+      deactivateKeepAwake(tag).catch(console.warn);
+    };
   },
   createUuid: () => randomUUID(),
 };
