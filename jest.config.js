@@ -59,7 +59,8 @@ function createNodeProject(displayName, testMatch) {
 }
 
 module.exports = {
-  testTimeout: 60000,
+  // A test may include a cold Babel transform or a rebuild of the preview bundle.
+  testTimeout: 120000,
   projects: [
     createNodeProject('node', ['<rootDir>/**/*.test.ts']),
     createScreenProject('ios'),

@@ -2,9 +2,9 @@ import {createSolidImage} from '../dev/testing/nodeImages';
 import {openApp} from './harness/openApp';
 
 test('a tap selects a tab', async () => {
-  const {page, tap} = await openApp({profile: 'demo'});
+  const {page, t, tap} = await openApp({profile: 'demo'});
 
-  await tap(page.getByRole('tab', {name: 'Trips'}));
+  await tap(page.getByRole('tab', {name: t('tabs.trips')}));
 
   expect(
     await page.getByRole('tab', {selected: true}).getAttribute('aria-label'),

@@ -37,6 +37,7 @@ export function createBrowserDevice(switches: Switches): Device {
       console.info('On a phone, the system settings of the app open here.');
     },
     playLightHaptic: () => undefined,
+    keepScreenAwake: () => () => undefined,
     createUuid: () => crypto.randomUUID(),
   };
 }

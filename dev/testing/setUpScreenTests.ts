@@ -43,6 +43,9 @@ function recordConsoleProblem(...values: unknown[]): void {
 }
 
 beforeEach(() => {
+  // FlashList and react-query update state from their own timers, which React reports as unwrapped
+  // updates in an act environment. Testing Library turns the flag on around each of its own act calls.
+  Object.assign(globalThis, {IS_REACT_ACT_ENVIRONMENT: false});
   jest.spyOn(console, 'error').mockImplementation(recordConsoleProblem);
   jest.spyOn(console, 'warn').mockImplementation(recordConsoleProblem);
 });

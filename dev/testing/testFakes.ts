@@ -37,6 +37,7 @@ export interface FakeDevice extends Device {
   isLaunchScreenVisible: boolean;
   appSettingsOpenCount: number;
   hapticCount: number;
+  isScreenKeptAwake: boolean;
 }
 
 export function createFakeDevice(
@@ -50,6 +51,7 @@ export function createFakeDevice(
     isLaunchScreenVisible: true,
     appSettingsOpenCount: 0,
     hapticCount: 0,
+    isScreenKeptAwake: false,
     getLanguageTags: () => switches.languageTags,
     getRegionCode: () => switches.regionCode,
     isRightToLeft: () => device.restartDirections.at(-1) ?? startsRightToLeft,
@@ -67,6 +69,12 @@ export function createFakeDevice(
     },
     playLightHaptic: () => {
       device.hapticCount += 1;
+    },
+    keepScreenAwake: () => {
+      device.isScreenKeptAwake = true;
+      return () => {
+        device.isScreenKeptAwake = false;
+      };
     },
     createUuid: () => randomUUID(),
   };

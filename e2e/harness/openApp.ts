@@ -1,9 +1,11 @@
 import {createReadStream} from 'node:fs';
 
+import type {TFunction} from 'i18next';
 import type {CDPSession, Locator, Page} from 'playwright-core';
 
 import type {Locale} from '../../app/domain/locales';
 import type {CalendarDate} from '../../app/domain/userData';
+import {createI18n} from '../../app/i18n/createI18n';
 import {
   startDevelopmentBackupServer,
   type DevelopmentBackupServer,
@@ -41,6 +43,8 @@ export interface PickedFile {
 
 export interface AppSession extends Touch {
   page: Page;
+  /** Translates into the locale that the app opened with. */
+  t: TFunction;
   cdpSession: CDPSession;
   backupServer: DevelopmentBackupServer;
   setSwitches(switches: Partial<Switches>): Promise<void>;
@@ -129,6 +133,7 @@ export async function openApp(
   return {
     ...touch,
     page,
+    t: createI18n(options.settings?.locale ?? options.locale ?? 'en').t,
     cdpSession,
     backupServer,
     restart: () => loadPage(page.url()),

@@ -5,8 +5,8 @@ import {parseArgs} from 'node:util';
 import type {Page} from 'playwright-core';
 
 import {isLocale} from '../../app/domain/locales';
-import {THEMES} from '../../app/styles/themes';
 import type {ThemeId} from '../../app/styles/theme';
+import {THEMES} from '../../app/styles/themes';
 import {runCleanupTasks} from '../../dev/testing/cleanupTasks';
 import {openApp, type OpenAppOptions} from '../harness/openApp';
 import {writeContactSheet} from './contactSheet';
