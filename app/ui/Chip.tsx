@@ -16,8 +16,8 @@ interface ChipProps {
   trailingIcon?: IconName;
   /** Leave it undefined for a chip that is an action and not a choice. */
   isSelected?: boolean;
-  /** `muted` is for a chip on a card or a sheet. */
-  variant?: 'surface' | 'muted';
+  /** `muted` is for a chip on a card or a sheet, and `floating` for one over a map. */
+  variant?: 'surface' | 'muted' | 'floating';
 }
 
 export function Chip({
@@ -76,6 +76,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   surface: {backgroundColor: colors.surface, boxShadow: SHADOWS.card},
   muted: {backgroundColor: colors.surfaceMuted},
+  floating: {backgroundColor: colors.surface, boxShadow: SHADOWS.floatingChip},
   selected: {backgroundColor: colors.text},
   label: {flexShrink: 1},
 }));

@@ -1,7 +1,6 @@
 import type {AppSession, OpenAppOptions} from '../harness/openApp';
+import {getShapePosition, zoomIn} from '../harness/mapActions';
 import type {Scenario} from './scenario';
-
-const MAP_CENTER = {x: 195, y: 392};
 
 function createOptions(
   regionCode: string,
@@ -20,37 +19,36 @@ export const scenarios: Scenario[] = [
   {name: 'dark', options: createOptions('IT', {theme: 'aurora', isPro: true})},
   {
     name: 'country-sheet',
-    options: createOptions('FR'),
-    prepare: app => app.tap(MAP_CENTER),
+    options: createOptions('DE'),
+    prepare: async app => app.tap(await getShapePosition(app, 'DE')),
   },
   {
     name: 'regions',
     options: createOptions('JP'),
-    prepare: app => app.pinch(MAP_CENTER, 4.2),
+    prepare: app => zoomIn(app, 2),
   },
   {
     name: 'region-sheet',
     options: createOptions('US'),
     async prepare(app) {
-      await app.pinch(MAP_CENTER, 2.4);
-      await app.page.getByText('Kansas', {exact: true}).waitFor();
-      await app.tap(MAP_CENTER);
+      await zoomIn(app, 1);
+      await app.tap(await getShapePosition(app, 'US-CO'));
     },
   },
   {
     name: 'small-countries',
     options: createOptions('DM'),
-    prepare: app => app.pinch(MAP_CENTER, 6),
+    prepare: app => zoomIn(app, 3),
   },
   {
     name: 'whole-world',
     options: createOptions('IT'),
-    prepare: app => tapButton(app, 'Show the whole world'),
+    prepare: app => tapButton(app, app.t('map.showWorld')),
   },
   {
     name: 'want-filter',
     options: createOptions('IT'),
-    prepare: app => tapButton(app, 'Want'),
+    prepare: app => tapButton(app, app.t('status.want')),
   },
   {
     name: 'disputed-off',
@@ -59,6 +57,6 @@ export const scenarios: Scenario[] = [
   {
     name: 'checklist',
     options: createOptions('FR'),
-    prepare: app => tapButton(app, 'Country checklist'),
+    prepare: app => tapButton(app, app.t('map.checklist.title')),
   },
 ];

@@ -3,8 +3,10 @@ import {View} from 'react-native';
 import Svg from 'react-native-svg';
 
 import type {Viewport} from '../../domain/geometry/camera';
+import {selectDetailLevel} from '../../domain/geometry/outline';
 import {getViewBox} from '../../domain/geometry/pathData';
 import {useTheme} from '../../providers/ThemeProvider';
+import {getCountry} from '../../services/reference/countries';
 import {CityDots} from './CityDots';
 import {CountryShape} from './CountryShape';
 import {MapLabels} from './MapLabels';
@@ -36,7 +38,13 @@ export function DetailLayer({
       isDetailed ? buildDetailScene(viewport) : buildCoarseScene(viewport),
     [isDetailed, viewport],
   );
-  const dots = scene.dots.filter(({id}) => !hiddenIso2s.has(id));
+  const isWorldView = selectDetailLevel(viewport.resolution) === 'world';
+  // The dots of unmarked territories would litter the oceans of the whole world.
+  const dots = scene.dots.filter(
+    ({id}) =>
+      !hiddenIso2s.has(id) &&
+      (!isWorldView || statuses.has(id) || getCountry(id)?.isSovereign),
+  );
   const regions = scene.countries.flatMap(country => country.regions ?? []);
   const selectedShape = [...dots, ...scene.countries, ...regions].find(
     ({id}) => id === selectedId,

@@ -33,6 +33,7 @@ export function FilterChips({
     <ChipRow>
       <Chip
         label={t('map.filterAll')}
+        variant="floating"
         isSelected={filter === 'all'}
         onPress={() => onChange('all')}
       />
@@ -50,6 +51,7 @@ export function FilterChips({
                 color={isSelected ? 'background' : status}
               />
             }
+            variant="floating"
             isSelected={isSelected}
             onPress={() => onChange(isSelected ? 'all' : status)}
           />

@@ -6,21 +6,19 @@ import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 
 import type {Point, Size} from '../../domain/geometry/bounds';
 import {
-  fitCamera,
   panCamera,
   toWorldPoint,
   zoomCamera,
 } from '../../domain/geometry/camera';
 import {findPlaceAt, type MapHit} from '../../domain/geometry/hitTest';
-import {WORLD_BOUNDS} from '../../domain/geometry/projection';
 import {useServices} from '../../providers/ServicesContext';
 import {getCountryOutlines} from '../../services/reference/outlines';
 import {SPACING} from '../../styles/tokens';
+import {getOpeningCamera, getWorldCamera} from './cameraPresets';
 import {MapButtons} from './MapButtons';
 import {MapCanvas} from './MapCanvas';
 import {MapStatusSheet} from './MapStatusSheet';
 import type {StatusFilter} from './mapStatuses';
-import {getOpeningCamera} from './openingCamera';
 import {useMapCamera} from './useMapCamera';
 import {useMapContent} from './useMapContent';
 
@@ -128,7 +126,7 @@ export function InteractiveMap({
       <View style={styles.controls}>
         <MapButtons
           onZoom={zoomAtCenter}
-          onShowWorld={() => moveCamera(fitCamera(WORLD_BOUNDS, size))}
+          onShowWorld={() => moveCamera(getWorldCamera(size))}
           onOpenChecklist={openChecklist}
         />
         {footer}

@@ -51,10 +51,10 @@ export function ProgressHeader(): ReactElement {
 
 const useStyles = createThemedStyles(colors => ({
   card: {
-    gap: SPACING.xs,
+    gap: 2,
     marginHorizontal: SPACING.lg,
     paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.xs,
+    paddingTop: SPACING.sm,
     paddingBottom: 14,
     borderRadius: RADIUS.lg,
     backgroundColor: colors.surface,

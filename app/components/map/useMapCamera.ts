@@ -1,4 +1,4 @@
-import {useCallback, useMemo, useState} from 'react';
+import {useState} from 'react';
 import {Gesture, type ComposedGesture} from 'react-native-gesture-handler';
 import {
   cancelAnimation,
@@ -7,6 +7,7 @@ import {
   useSharedValue,
   withTiming,
   type SharedValue,
+  type WithTimingConfig,
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 
@@ -40,7 +41,7 @@ export function useMapCamera(initialCamera: Camera, size: Size): MapCamera {
   const [settledCamera, setSettledCamera] = useState(initialCamera);
   const isMotionReduced = useReducedMotion();
 
-  const commitCamera = useCallback((camera: Camera) => {
+  const commitCamera = (camera: Camera): void =>
     setSettledCamera(previous =>
       previous.x === camera.x &&
       previous.y === camera.y &&
@@ -48,67 +49,55 @@ export function useMapCamera(initialCamera: Camera, size: Size): MapCamera {
         ? previous
         : camera,
     );
-  }, []);
 
-  const animateCamera = useCallback(
-    (target: Camera, timing: typeof MOVE_TIMING) => {
-      'worklet';
-      liveCamera.set(
-        withTiming({...target}, timing, isFinished => {
-          if (isFinished) {
-            scheduleOnRN(commitCamera, target);
-          }
-        }),
-      );
-    },
-    [commitCamera, liveCamera],
-  );
-
-  const cameraGesture = useMemo(() => {
-    // The pan begins with the first finger and finalizes after the last, also during a pinch.
-    const pan = Gesture.Pan()
-      .withTestId('map-pan')
-      .averageTouches(true)
-      .onBegin(() => cancelAnimation(liveCamera))
-      .onChange(({changeX, changeY}) => {
-        liveCamera.set(
-          panCamera(liveCamera.get(), {x: changeX, y: changeY}, size),
-        );
-      })
-      .onFinalize(({velocityX, velocityY}, wasActive) => {
-        const isFling = Math.hypot(velocityX, velocityY) >= MIN_INERTIA_SPEED;
-        if (wasActive && isFling && !isMotionReduced) {
-          const offset = {
-            x: velocityX * INERTIA_SECONDS,
-            y: velocityY * INERTIA_SECONDS,
-          };
-          animateCamera(
-            panCamera(liveCamera.get(), offset, size),
-            INERTIA_TIMING,
-          );
-        } else {
-          scheduleOnRN(commitCamera, liveCamera.get());
+  const animateCamera = (target: Camera, timing: WithTimingConfig): void => {
+    'worklet';
+    liveCamera.set(
+      withTiming({...target}, timing, isFinished => {
+        if (isFinished) {
+          scheduleOnRN(commitCamera, target);
         }
-      });
-    const pinch = Gesture.Pinch()
-      .withTestId('map-pinch')
-      .onChange(({scaleChange, focalX, focalY}) => {
-        liveCamera.set(
-          zoomCamera(
-            liveCamera.get(),
-            scaleChange,
-            {x: focalX, y: focalY},
-            size,
-          ),
+      }),
+    );
+  };
+
+  // The pan begins with the first finger and finalizes after the last, also during a pinch.
+  const pan = Gesture.Pan()
+    .withTestId('map-pan')
+    .averageTouches(true)
+    .onBegin(() => cancelAnimation(liveCamera))
+    .onChange(({changeX, changeY}) => {
+      liveCamera.set(
+        panCamera(liveCamera.get(), {x: changeX, y: changeY}, size),
+      );
+    })
+    .onFinalize(({velocityX, velocityY}, wasActive) => {
+      const isFling = Math.hypot(velocityX, velocityY) >= MIN_INERTIA_SPEED;
+      if (wasActive && isFling && !isMotionReduced) {
+        const offset = {
+          x: velocityX * INERTIA_SECONDS,
+          y: velocityY * INERTIA_SECONDS,
+        };
+        animateCamera(
+          panCamera(liveCamera.get(), offset, size),
+          INERTIA_TIMING,
         );
-      });
-    return Gesture.Simultaneous(pan, pinch);
-  }, [animateCamera, commitCamera, isMotionReduced, liveCamera, size]);
+      } else {
+        scheduleOnRN(commitCamera, liveCamera.get());
+      }
+    });
 
-  const moveCamera = useCallback(
-    (target: Camera) => animateCamera(clampCamera(target, size), MOVE_TIMING),
-    [animateCamera, size],
-  );
+  const pinch = Gesture.Pinch()
+    .withTestId('map-pinch')
+    .onChange(({scaleChange, focalX, focalY}) => {
+      const focus = {x: focalX, y: focalY};
+      liveCamera.set(zoomCamera(liveCamera.get(), scaleChange, focus, size));
+    });
 
-  return {liveCamera, settledCamera, cameraGesture, moveCamera};
+  return {
+    liveCamera,
+    settledCamera,
+    cameraGesture: Gesture.Simultaneous(pan, pinch),
+    moveCamera: target => animateCamera(clampCamera(target, size), MOVE_TIMING),
+  };
 }

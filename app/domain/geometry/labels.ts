@@ -1,4 +1,9 @@
-import {intersectsBounds, type Bounds, type Point} from './bounds';
+import {
+  createBounds,
+  intersectsBounds,
+  type Bounds,
+  type Point,
+} from './bounds';
 import {
   getVisibleBounds,
   isOnScreen,
@@ -11,16 +16,18 @@ import {
   type CountryOutline,
   type Outline,
 } from './outline';
+import {getDotRadius} from './scene';
 
 export const LABEL_LINE_HEIGHT_RATIO = 1.2;
 
-const COUNTRY_FONT_SIZES = [13, 11, 10];
+const COUNTRY_FONT_SIZES = [12, 11, 10];
 const REGION_FONT_SIZES = [12, 10];
-const SMALL_COUNTRY_FONT_SIZE = 11;
-/** At and below this resolution, a country that is smaller than its name has the name beneath it. */
+const SMALL_COUNTRY_FONT_SIZE = 10;
+/** At and below this resolution, a country that is smaller than its name has the name beside it. */
 const MAX_OUTSIDE_LABEL_RESOLUTION = 200;
-/** The distance in points from a dot's centre or a small country's edge to the middle of its label. */
-const OUTSIDE_LABEL_OFFSET = 14;
+const MAX_OUTSIDE_LINE_LENGTH = 16;
+/** In points. */
+const OUTSIDE_LABEL_GAP = 4;
 
 /** The average advance of a character in em: alphabetic scripts, and those from U+2E80 (CJK) on. */
 const NARROW_CHARACTER_WIDTH = 0.56;
@@ -44,32 +51,55 @@ export interface LabelNames {
 
 type LabelText = Pick<MapLabel, 'lines' | 'fontSize'>;
 
-/** Returns the labels that fit their outlines in `viewport` and overlap no other label. */
+/** The positions of one label, in order of preference. */
+type LabelOptions = readonly MapLabel[];
+
+/** Returns the labels that fit in `viewport` and overlap no other label. One outside its country also avoids the dots. */
 export function layOutLabels(
   countries: readonly CountryOutline[],
   viewport: Viewport,
   names: LabelNames,
 ): MapLabel[] {
   const visibleBounds = getVisibleBounds(viewport);
-  const candidates = countries
-    .filter(country => intersectsBounds(country.bounds, visibleBounds))
-    .flatMap(country =>
-      hasVisibleRegions(country, viewport.resolution)
-        ? createRegionLabels(country, viewport, names)
-        : createCountryLabel(country, viewport, names),
+  const visibleCountries = countries.filter(country =>
+    intersectsBounds(country.bounds, visibleBounds),
+  );
+  const dotBounds = visibleCountries
+    .filter(country => hasDot(country, viewport.resolution))
+    .map(({labelBox}) =>
+      createBounds(
+        toScreenPoint(labelBox, viewport),
+        getDotRadius(viewport.resolution),
+      ),
     );
+  const candidates = visibleCountries
+    .flatMap((country): LabelOptions[] =>
+      hasVisibleRegions(country, viewport.resolution)
+        ? createRegionLabels(country, viewport, names).map(label => [label])
+        : [createCountryLabelOptions(country, viewport, names)],
+    )
+    .filter(options => options.length > 0)
+    .sort(([first], [second]) => second.fontSize - first.fontSize);
+
   const labels: MapLabel[] = [];
-  const occupiedBounds: Bounds[] = [];
-  for (const label of candidates.sort(
-    (first, second) => second.fontSize - first.fontSize,
-  )) {
-    const bounds = getLabelBounds(label);
-    if (!occupiedBounds.some(other => intersectsBounds(bounds, other))) {
+  const labelBounds: Bounds[] = [];
+  for (const options of candidates) {
+    const label = options.find(
+      option =>
+        !overlapsAny(option, labelBounds) &&
+        !(option.placement === 'outside' && overlapsAny(option, dotBounds)),
+    );
+    if (label) {
       labels.push(label);
-      occupiedBounds.push(bounds);
+      labelBounds.push(getLabelBounds(label));
     }
   }
   return labels;
+}
+
+function overlapsAny(label: MapLabel, boundsList: readonly Bounds[]): boolean {
+  const bounds = getLabelBounds(label);
+  return boundsList.some(other => intersectsBounds(bounds, other));
 }
 
 function createRegionLabels(
@@ -89,11 +119,11 @@ function createRegionLabels(
   });
 }
 
-function createCountryLabel(
+function createCountryLabelOptions(
   country: CountryOutline,
   viewport: Viewport,
   {getCountryName}: LabelNames,
-): MapLabel[] {
+): LabelOptions {
   const {id, labelBox} = country;
   const {resolution} = viewport;
   const center = toScreenPoint(labelBox, viewport);
@@ -111,18 +141,28 @@ function createCountryLabel(
   ) {
     return [];
   }
-  const radius = hasDot(country, resolution) ? 0 : labelBox.height / resolution;
+  const lines =
+    name.length > MAX_OUTSIDE_LINE_LENGTH ? splitInTwo(name) : [name];
+  const fontSize = SMALL_COUNTRY_FONT_SIZE;
+  const radius = hasDot(country, resolution)
+    ? getDotRadius(resolution)
+    : Math.max(labelBox.width, labelBox.height) / 2 / resolution;
+  const offsetX =
+    radius + OUTSIDE_LABEL_GAP + estimateWidth(lines, fontSize) / 2;
+  const offsetY = radius + OUTSIDE_LABEL_GAP + (lines.length * fontSize) / 2;
   return [
-    {
-      id,
-      countryIso2: id,
-      placement: 'outside',
-      x: center.x,
-      y: center.y + radius + OUTSIDE_LABEL_OFFSET,
-      lines: [name],
-      fontSize: SMALL_COUNTRY_FONT_SIZE,
-    },
-  ];
+    {x: center.x, y: center.y + offsetY},
+    {x: center.x + offsetX, y: center.y},
+    {x: center.x - offsetX, y: center.y},
+    {x: center.x, y: center.y - offsetY},
+  ].map(position => ({
+    id,
+    countryIso2: id,
+    placement: 'outside',
+    ...position,
+    lines,
+    fontSize,
+  }));
 }
 
 /** Returns the largest of `fontSizes` at which `name` fits, on one line or two. */

@@ -37,7 +37,7 @@ export interface SceneOptions {
 
 /** Returns the radius in points of a small country's dot. */
 export function getDotRadius(resolution: number): number {
-  return clamp(80 / Math.sqrt(resolution), 1.4, 5);
+  return clamp(72 / Math.sqrt(resolution), 1.4, 5);
 }
 
 export function buildScene(
