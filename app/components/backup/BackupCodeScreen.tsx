@@ -1,7 +1,7 @@
 import {useMutation} from '@tanstack/react-query';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, StyleSheet} from 'react-native';
+import {AccessibilityInfo, Keyboard, StyleSheet} from 'react-native';
 
 import {CODE_LENGTH, CODE_LIFETIME_MINUTES} from '../../../contracts/backupApi';
 import type {ScreenProps} from '../../navigation/routes';
@@ -56,7 +56,7 @@ export function BackupCodeScreen({
       signIn(context, email, submittedCode),
     onSuccess: async () => {
       await refreshAccount();
-      showSnackbar(t('backup.account.signedInMessage'));
+      AccessibilityInfo.announceForAccessibility(t('backup.account.signedIn'));
     },
     onError: handleError,
   });

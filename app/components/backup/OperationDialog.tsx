@@ -1,7 +1,8 @@
-import type {ReactElement} from 'react';
+import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useFormatters} from '../../providers/LocaleProvider';
+import {useServices} from '../../providers/ServicesContext';
 import {Button} from '../../ui/Button';
 import {Dialog} from '../../ui/Dialog';
 import type {IconName} from '../../ui/Icon';
@@ -24,6 +25,10 @@ export function OperationDialog({
 }: OperationState): ReactElement {
   const {t} = useTranslation();
   const {formatTimestamp} = useFormatters();
+  const {device} = useServices();
+
+  // Auto-lock would suspend the app in the middle of a transfer.
+  useEffect(() => device.keepScreenAwake(), [device]);
 
   if (step.phase === 'confirmingOverwrite') {
     return (

@@ -1,10 +1,16 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
-import {SPACING} from '../../styles/tokens';
+import {createThemedStyles} from '../../styles/createThemedStyles';
+import {RADIUS, SHADOWS, SPACING} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
-import type {IconName} from '../../ui/Icon';
-import {IconTile} from '../../ui/IconTile';
+import {Card} from '../../ui/Card';
+import {Icon, type IconName} from '../../ui/Icon';
+import {StaticMap} from '../map/StaticMap';
+import type {MapFrame} from '../map/mapFrame';
+import {useMarks} from '../marks/useMarks';
+
+const WORLD_FRAME: MapFrame = {kind: 'world'};
 
 interface SignInIntroProps {
   icon: IconName;
@@ -12,15 +18,23 @@ interface SignInIntroProps {
   message: string;
 }
 
+/** The top of both sign-in screens, under the user's own map. */
 export function SignInIntro({
   icon,
   heading,
   message,
 }: SignInIntroProps): ReactElement {
+  const styles = useStyles();
+  const countryMarks = useMarks('country');
   return (
     <View style={styles.container}>
-      <IconTile icon={icon} size={64} />
-      <AppText role="heading" variant="title" style={styles.heading}>
+      <Card style={styles.mapCard}>
+        <StaticMap frame={WORLD_FRAME} countryStatuses={countryMarks} />
+        <View style={styles.badge}>
+          <Icon name={icon} size={24} color="accentText" />
+        </View>
+      </Card>
+      <AppText role="heading" variant="title">
         {heading}
       </AppText>
       <AppText color="textMuted">{message}</AppText>
@@ -28,11 +42,16 @@ export function SignInIntro({
   );
 }
 
-const styles = StyleSheet.create({
-  container: {
-    gap: SPACING.xs,
-    paddingTop: SPACING.lg,
-    paddingBottom: SPACING.xl,
+const useStyles = createThemedStyles(colors => ({
+  container: {gap: SPACING.xs, paddingBottom: SPACING.xl},
+  mapCard: {height: 156, marginBottom: SPACING.lg},
+  badge: {
+    position: 'absolute',
+    start: SPACING.md,
+    bottom: SPACING.md,
+    padding: 10,
+    borderRadius: RADIUS.md,
+    backgroundColor: colors.surface,
+    boxShadow: SHADOWS.floating,
   },
-  heading: {marginTop: SPACING.md},
-});
+}));
