@@ -16,7 +16,7 @@ const NETWORK_API_PATTERN =
 
 /** Library features that load a URL. */
 const REMOTE_LOADER_PATTERN =
-  /\b(downloadFile|uploadFiles|SvgUri|SvgFromUri)\b|'(react-native-blob-util|expo\/fetch)'|uri: ['`]http/;
+  /\b(downloadFile|uploadFiles|SvgUri|SvgFromUri)\b|'(react-native-blob-util|expo\/fetch)'|uri: ['`]http|\bdownload: true/;
 
 const AXIOS_IMPORT_PATTERN = /^import (?!type )[^;]*'axios'/m;
 const NET_INFO_IMPORT = "'@react-native-community/netinfo'";
@@ -29,6 +29,7 @@ const REVIEWED_PACKAGES: Record<string, string> = {
   '@tanstack/query-core': 'It only has methods named fetch.',
   axios: 'It is the backup client.',
   expo: 'It defines fetch.',
+  papaparse: 'It downloads only with the option `download`.',
   'react-native': 'It defines XMLHttpRequest and WebSocket.',
   'react-native-blob-util': 'react-native-pdf gets only file URIs.',
   'react-native-svg': 'Only SvgUri and SvgCssUri fetch.',
