@@ -5,6 +5,7 @@ import {selectLocale} from '../domain/locales';
 import {MARK_KINDS} from '../domain/userData';
 import {createOnboardingQuery} from '../hooks/useOnboarding';
 import {createSettingsQuery} from '../hooks/useSettings';
+import {removeBackupTemporaryFiles} from '../services/backup/temporaryFiles';
 import type {Services} from '../services/platform/Services';
 import {startPhotoSweep} from '../services/photos/photoFiles';
 import {
@@ -36,6 +37,8 @@ export async function loadStartupData(
     throw error;
   }
   startPhotoSweep(services.fileSystem, userDatabase);
+  // A failed cleanup runs again at the next start-up.
+  await removeBackupTemporaryFiles(services.fileSystem).catch(() => undefined);
   return {
     userDatabase,
     referenceDatabase: createReferenceDatabase(databaseDriver),
