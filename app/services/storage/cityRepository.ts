@@ -165,3 +165,21 @@ export async function findCitiesByName(
   }
   return matchesByName;
 }
+
+export interface CityCounts {
+  cityCount: number;
+  countryCount: number;
+}
+
+/** Counts the known cities among `ids` and the countries that they are in. */
+export async function countCities(
+  database: SqlExecutor,
+  ids: readonly number[],
+): Promise<CityCounts> {
+  const [counts] = await database.query<CityCounts>(
+    `SELECT count(*) AS cityCount, count(DISTINCT country_iso2) AS countryCount
+     FROM cities WHERE id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(ids)],
+  );
+  return counts;
+}
