@@ -12,7 +12,15 @@ async function runOnPhone([platform, ...options]: string[]): Promise<void> {
   const {status} = spawnSync(
     process.execPath,
     [require.resolve('expo/bin/cli'), `run:${platform}`, ...options],
-    {stdio: 'inherit', env: {...process.env, EXPO_NO_TELEMETRY: '1'}},
+    {
+      stdio: 'inherit',
+      // Without EXPO_NO_TYPESCRIPT_SETUP, Expo's dev server rewrites tsconfig.json.
+      env: {
+        ...process.env,
+        EXPO_NO_TELEMETRY: '1',
+        EXPO_NO_TYPESCRIPT_SETUP: '1',
+      },
+    },
   );
   process.exitCode = status ?? 1;
 }
