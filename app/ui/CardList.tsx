@@ -10,6 +10,9 @@ import {StyleSheet, View} from 'react-native';
 import {SPACING} from '../styles/tokens';
 import {CardSegment} from './CardSegment';
 
+/** The bottom padding that lets the last row scroll clear of a snackbar. */
+export const SNACKBAR_CLEARANCE = 88;
+
 export interface CardRow {
   /** Unique within its section. */
   key: string;

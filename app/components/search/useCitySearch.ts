@@ -44,3 +44,11 @@ export function useCitySearch(
     gcTime: 0,
   });
 }
+
+/** Also true while `result` still answers a blank query, so the first keystroke flashes no empty list. */
+export function isSearchBlank(
+  query: string,
+  result: CitySearchResult | undefined,
+): boolean {
+  return query.trim() === '' || result?.query.trim() === '';
+}

@@ -1,0 +1,65 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {countMarkedCities} from '../../domain/cityGroups';
+import type {City} from '../../domain/places';
+import {SPACING} from '../../styles/tokens';
+import {AppText} from '../../ui/AppText';
+import {IconButton} from '../../ui/IconButton';
+import {useMarks} from '../marks/useMarks';
+
+interface CitiesTitleProps {
+  cities: readonly City[];
+  isAnyExpanded: boolean;
+  onToggleAll: () => void;
+}
+
+/** The counter has a line of its own, so its changing length never wraps the button and moves the rows. */
+export function CitiesTitle({
+  cities,
+  isAnyExpanded,
+  onToggleAll,
+}: CitiesTitleProps): ReactElement {
+  const {t} = useTranslation();
+  const {visitedCount, countryCount, wantCount} = countMarkedCities(
+    cities,
+    useMarks('city'),
+  );
+  const summary = t('cities.summary', {
+    count: visitedCount,
+    countries: t('cities.summaryCountries', {count: countryCount}),
+  });
+
+  return (
+    <View>
+      <View style={styles.titleRow}>
+        <AppText role="heading" variant="title" style={styles.title}>
+          {t('tabs.cities')}
+        </AppText>
+        <IconButton
+          icon={
+            isAnyExpanded ? 'unfold-less-horizontal' : 'unfold-more-horizontal'
+          }
+          color="textMuted"
+          label={t(isAnyExpanded ? 'cities.collapseAll' : 'cities.expandAll')}
+          onPress={onToggleAll}
+        />
+      </View>
+      <AppText variant="caption" color="textMuted">
+        {wantCount > 0
+          ? `${summary} ${t('cities.summaryWant', {count: wantCount})}`
+          : summary}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: -SPACING.xs,
+  },
+  title: {flex: 1},
+});

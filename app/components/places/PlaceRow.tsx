@@ -1,0 +1,126 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useWindowDimensions, View} from 'react-native';
+
+import {isVisited} from '../../domain/marks';
+import {createThemedStyles} from '../../styles/createThemedStyles';
+import {SPACING} from '../../styles/tokens';
+import {AppText} from '../../ui/AppText';
+import {Flag} from '../../ui/Flag';
+import {HighlightedText} from '../../ui/HighlightedText';
+import {IconButton} from '../../ui/IconButton';
+import {Touchable} from '../../ui/Touchable';
+import type {MarkTarget} from '../marks/markTarget';
+import {StatusPill} from '../marks/StatusPill';
+import {useMark} from '../marks/useMarks';
+import {formatMatchName} from './describeCity';
+import type {PlaceActions} from './usePlaceActions';
+
+/** Below this window width, in points at 100% text, the pill goes under the name. */
+const MIN_INLINE_WIDTH = 290;
+
+interface PlaceRowProps {
+  target: MarkTarget;
+  subtitle: string | null;
+  /** The subtitle of the status chooser. */
+  location: string;
+  actions: PlaceActions;
+  /** Makes the row a search result: it gains a flag, and `query` is highlighted. */
+  query?: string;
+  alternateName?: string | null;
+  /** The label of the chevron. Without it the row has none. */
+  detailLabel?: string;
+  isSelected?: boolean;
+}
+
+/** A country, region or city with its status. A tap cycles it, and a long press opens the chooser. */
+export function PlaceRow({
+  target,
+  subtitle,
+  location,
+  actions,
+  query,
+  alternateName = null,
+  detailLabel,
+  isSelected,
+}: PlaceRowProps): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {width, fontScale} = useWindowDimensions();
+  const mark = useMark(target.kind, target.refId);
+  const status = mark?.status ?? null;
+  const name = formatMatchName(target.name, alternateName);
+  const year = isVisited(status) ? mark?.firstVisitedYear : null;
+  const details = [subtitle, year].filter(Boolean).join(' · ');
+  const isStacked = width / fontScale < MIN_INLINE_WIDTH;
+
+  return (
+    <View style={[styles.row, isSelected && styles.selected]}>
+      <Touchable
+        aria-label={[name, details, t(`status.${status ?? 'none'}`)]
+          .filter(Boolean)
+          .join(t('common.listSeparator'))}
+        aria-selected={isSelected}
+        accessibilityHint={t('cities.cycleHint')}
+        onPress={() => actions.cycleStatus(target)}
+        longPressAction={{
+          label: t('marks.chooseStatus'),
+          onLongPress: () => actions.openChooser(target, location),
+        }}
+        style={[styles.button, !detailLabel && styles.buttonAtEdge]}>
+        {query !== undefined && <Flag iso2={target.countryIso2} />}
+        <View style={isStacked ? styles.stacked : styles.inline}>
+          <View style={!isStacked && styles.texts}>
+            <AppText variant="bodyStrong">
+              {query ? <HighlightedText text={name} query={query} /> : name}
+            </AppText>
+            {details !== '' && (
+              <AppText variant="caption" color="textMuted">
+                {details}
+              </AppText>
+            )}
+          </View>
+          <View style={isStacked ? styles.stackedPill : styles.inlinePill}>
+            <StatusPill status={status} />
+          </View>
+        </View>
+      </Touchable>
+      {detailLabel && (
+        <IconButton
+          icon="chevron-right"
+          color="textMuted"
+          label={detailLabel}
+          onPress={() => actions.openDetail(target)}
+          style={styles.chevron}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  row: {flexDirection: 'row'},
+  selected: {borderStartWidth: 4, borderStartColor: colors.accent},
+  button: {
+    flex: 1,
+    minHeight: 58,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingStart: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  buttonAtEdge: {paddingEnd: SPACING.md},
+  inline: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
+  stacked: {flex: 1, gap: SPACING.sm},
+  texts: {flex: 1},
+  // One width for every status, so cycling does not rewrap the name.
+  inlinePill: {minWidth: 80, alignItems: 'flex-end'},
+  stackedPill: {alignItems: 'flex-start'},
+  chevron: {height: 'auto'},
+}));

@@ -1,0 +1,13 @@
+import type {UseQueryResult} from '@tanstack/react-query';
+import {useMemo} from 'react';
+
+import type {City} from '../../domain/places';
+import {useCities} from '../../hooks/useCities';
+import {useRetainedKeys} from '../../hooks/useRetainedKeys';
+import {useMarks} from '../marks/useMarks';
+
+/** Loads the marked cities, and those cleared since the screen gained focus. */
+export function useListedCities(): UseQueryResult<City[]> {
+  const refIds = useRetainedKeys([...useMarks('city').keys()]);
+  return useCities(useMemo(() => Array.from(refIds, Number), [refIds]));
+}

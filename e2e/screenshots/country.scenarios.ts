@@ -1,0 +1,104 @@
+import type {AppSession} from '../harness/openApp';
+import {openCountry, searchFor} from '../harness/placeSteps';
+import type {Scenario} from './scenario';
+
+const HIMEJI_CASTLE_ID = 661;
+const ANCIENT_KYOTO_ID = 688;
+
+const SITE_VISITS = {
+  unescoVisits: [
+    {siteId: HIMEJI_CASTLE_ID, visitedAt: '2024-11-03'},
+    {siteId: ANCIENT_KYOTO_ID, visitedAt: null},
+  ],
+};
+
+async function scrollDown(app: AppSession, distance: number): Promise<void> {
+  await app.page.getByText(app.t('country.population')).waitFor();
+  await app.page.mouse.move(160, 400);
+  await app.page.mouse.wheel(0, distance);
+}
+
+function createAddCityScenario(name: string, countryName: string): Scenario {
+  return {
+    name,
+    options: {profile: 'demo'},
+    prepare: async app => {
+      await openCountry(app, countryName);
+      await app.tap(app.page.getByLabel(app.t('cities.add')));
+    },
+  };
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'been',
+    options: {profile: 'demo'},
+    prepare: app => openCountry(app, 'Spain'),
+  },
+  {name: 'unmarked', prepare: app => openCountry(app, 'China')},
+  {name: 'microstate', prepare: app => openCountry(app, 'Monaco')},
+  {
+    name: 'long-name',
+    options: {data: {countries: {GS: 'want'}}},
+    prepare: app =>
+      openCountry(app, 'South Georgia and South Sandwich Islands'),
+  },
+  {
+    name: 'at-city',
+    options: {profile: 'demo'},
+    prepare: async app => {
+      await searchFor(app, 'marseille');
+      await app.tap(
+        app.page.getByLabel(
+          app.t('cities.openCity', {city: 'Marseille', country: 'France'}),
+        ),
+      );
+    },
+  },
+  {
+    name: 'sites',
+    options: {data: SITE_VISITS},
+    prepare: async app => {
+      await openCountry(app, 'Japan');
+      await scrollDown(app, 480);
+    },
+  },
+  {
+    name: 'site-date',
+    options: {data: SITE_VISITS},
+    prepare: async app => {
+      await openCountry(app, 'Japan');
+      await scrollDown(app, 480);
+      await app.tap(
+        app.page.getByLabel(
+          app.t('country.site.visitDateOf', {name: 'Himeji-jo'}),
+        ),
+      );
+    },
+  },
+  {
+    name: 'regions',
+    options: {profile: 'demo'},
+    prepare: async app => {
+      await openCountry(app, 'Japan');
+      await scrollDown(app, 5000);
+    },
+  },
+  createAddCityScenario('add-city', 'Japan'),
+  createAddCityScenario('no-cities', 'Bouvet Island'),
+  ...(
+    [
+      ['loading', {isDatabasePaused: true}],
+      ['error', {databaseFailure: 'read'}],
+    ] as const
+  ).map(([name, switches]): Scenario => ({
+    name,
+    prepare: async app => {
+      await openCountry(app, 'Spain');
+      const neighbour = app.page.getByRole('button', {name: 'Portugal'});
+      await neighbour.waitFor();
+      await app.setSwitches(switches);
+      await app.tap(neighbour);
+    },
+  })),
+];
