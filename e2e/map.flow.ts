@@ -3,12 +3,12 @@ import {
   getMapShape,
   waitForRedraw,
 } from './harness/mapActions';
-import {openApp} from './harness/openApp';
+import {openApp, type AppSession} from './harness/openApp';
 
 const IN_FRANCE = {switches: {regionCode: 'FR'}};
 const BEEN_COLOR = '#FF7F50';
 
-async function tapBeenOnFrance(app) {
+async function tapBeenOnFrance(app: AppSession) {
   await app.tap(await getLabelPosition(app, 'France'));
   await app.tap(app.page.getByRole('button', {name: 'Been', exact: true}));
 }
@@ -61,7 +61,7 @@ test('a pinch reveals regions, which a tap marks', async () => {
 
 test('nothing is drawn again while a finger drags the map', async () => {
   const app = await openApp(IN_FRANCE);
-  const sendTouch = (type, y) =>
+  const sendTouch = (type: 'touchStart' | 'touchMove', y: number) =>
     app.cdpSession.send('Input.dispatchTouchEvent', {
       type,
       touchPoints: [{x: 150, y}],

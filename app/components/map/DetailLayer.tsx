@@ -8,7 +8,7 @@ import {getViewBox} from '../../domain/geometry/pathData';
 import {useTheme} from '../../providers/ThemeProvider';
 import {getCountry} from '../../services/reference/countries';
 import {CityDots} from './CityDots';
-import {CountryShape} from './CountryShape';
+import {CountryRegions} from './CountryRegions';
 import {MapLabels} from './MapLabels';
 import {getMapPalette, STROKE_WIDTHS} from './mapPalette';
 import {buildCoarseScene, buildDetailScene} from './mapScenes';
@@ -45,7 +45,10 @@ export function DetailLayer({
       !hiddenIso2s.has(id) &&
       (!isWorldView || statuses.has(id) || getCountry(id)?.isSovereign),
   );
-  const regions = scene.countries.flatMap(country => country.regions ?? []);
+  const dividedCountries = scene.countries.filter(
+    country => country.regions !== null && !hiddenIso2s.has(country.id),
+  );
+  const regions = dividedCountries.flatMap(country => country.regions ?? []);
   const selectedShape = [...dots, ...scene.countries, ...regions].find(
     ({id}) => id === selectedId,
   );
@@ -57,28 +60,30 @@ export function DetailLayer({
         width={viewport.width}
         height={viewport.height}
         viewBox={getViewBox(viewport)}>
-        {scene.countries.map(country => (
-          <CountryShape
-            key={country.id}
-            country={country}
-            showsRegions={!hiddenIso2s.has(country.id)}
-            canvasSize={viewport}
-            statuses={statuses}
-            colors={colors}
-          />
-        ))}
-        {scene.countries
-          .filter(country => country.regions !== null)
-          .map(country => (
+        {scene.countries.map(country => {
+          const paint = palette[statuses.get(country.id) ?? 'none'];
+          const isDivided = dividedCountries.includes(country);
+          return (
             <MapShape
               key={country.id}
               shape={country}
               canvasSize={viewport}
-              fill="none"
-              stroke={palette[statuses.get(country.id) ?? 'none'].dividedStroke}
-              strokeWidth={STROKE_WIDTHS.dividedCountryBorder}
+              fill={isDivided ? paint.tint : paint.fill}
+              stroke={isDivided ? 'none' : paint.stroke}
+              strokeWidth={STROKE_WIDTHS.border}
+              hatchColor={isDivided ? undefined : paint.hatch}
             />
-          ))}
+          );
+        })}
+        {dividedCountries.map(country => (
+          <CountryRegions
+            key={country.id}
+            country={country}
+            canvasSize={viewport}
+            statuses={statuses}
+            palette={palette}
+          />
+        ))}
         {dots.map(dot => {
           const {dotFill, dotStroke} = palette[statuses.get(dot.id) ?? 'none'];
           return (

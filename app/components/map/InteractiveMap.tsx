@@ -14,7 +14,7 @@ import {findPlaceAt, type MapHit} from '../../domain/geometry/hitTest';
 import {useServices} from '../../providers/ServicesContext';
 import {getCountryOutlines} from '../../services/reference/outlines';
 import {SPACING} from '../../styles/tokens';
-import {getOpeningCamera, getWorldCamera} from './cameraPresets';
+import {getMapCenter, getOpeningCamera, getWorldCamera} from './cameraPresets';
 import {MapButtons} from './MapButtons';
 import {MapCanvas} from './MapCanvas';
 import {MapStatusSheet} from './MapStatusSheet';
@@ -25,7 +25,7 @@ import {useMapContent} from './useMapContent';
 /** A finger that moves farther than this many points is panning. */
 const MAX_TAP_DISTANCE = 10;
 /** The points at the bottom of the map that the status sheet and its snackbar cover. */
-const SHEET_COVER_HEIGHT = 380;
+const SHEET_COVER_HEIGHT = 330;
 
 interface InteractiveMapProps {
   size: Size;
@@ -82,8 +82,7 @@ export function InteractiveMap({
   }
 
   function zoomAtCenter(factor: number): void {
-    const center = {x: size.width / 2, y: size.height / 2};
-    moveCamera(zoomCamera(liveCamera.get(), factor, center, size));
+    moveCamera(zoomCamera(liveCamera.get(), factor, getMapCenter(size), size));
   }
 
   function openChecklist(): void {

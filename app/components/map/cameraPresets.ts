@@ -27,6 +27,11 @@ export function getOpeningCamera(regionCode: string, size: Size): Camera {
   return createCenteredCamera(center, OPENING_RESOLUTION, size);
 }
 
+/** Returns the screen point at the centre of the map that the header and chips leave uncovered. */
+export function getMapCenter({width, height}: Size): Point {
+  return {x: width / 2, y: height / 2 + CENTER_OFFSET};
+}
+
 export function getWorldCamera(size: Size): Camera {
   return createCenteredCamera({x: 0, y: 0}, WORLD_WIDTH / size.width, size);
 }

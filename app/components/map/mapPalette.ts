@@ -22,6 +22,8 @@ export interface ShapePaint {
   tintStroke: string;
   /** The border of a country whose regions are drawn. */
   dividedStroke: string;
+  /** The colour of diagonal lines over `fill`. */
+  hatch?: string;
   dotFill: string;
   dotStroke: string;
 }
@@ -65,6 +67,7 @@ function createMapPalette(colors: ThemeColors): MapPalette {
       fill: mixColors(colors.want, land, 0.22),
       tint: mixColors(colors.want, land, 0.1),
       stroke: mixColors(colors.want, land, 0.7),
+      hatch: colors.want,
     },
   };
 }

@@ -75,7 +75,8 @@ test.each([
   ['US-DC', 'de', 'Washington, D.C.'],
   ['FR-IDF', 'en', 'Île-de-France'],
   ['IT-52', 'it', 'Toscana'],
-  ['IT-52', 'ko', 'Tuscany'],
+  ['IT-52', 'ko', '토스카나'],
+  ['NO-46', 'ko', 'Vestland'],
   ['RU-MOW', 'en', 'Moscow'],
   ['UA-43', 'en', 'Crimea'],
 ])('%s in %s is called %s', (id, locale, expectedName) => {

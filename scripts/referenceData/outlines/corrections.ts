@@ -120,23 +120,33 @@ export const REGION_BY_GROUP: Readonly<Record<string, string>> = {
 export const REGION_NAME_CORRECTIONS: Readonly<
   Record<string, Partial<Record<Locale, string>>>
 > = {
+  'CO-DC': {en: 'Bogotá'},
   'CZ-PL': {en: 'Plzeň'},
-  'ES-CN': {es: 'Canarias'},
   'ES-MC': {en: 'Murcia'},
   'ES-MD': {en: 'Madrid'},
-  'ES-NC': {en: 'Navarre', es: 'Navarra'},
-  'ES-VC': {es: 'Comunidad Valenciana'},
+  'ES-NC': {en: 'Navarre'},
+  'FR-GES': {en: 'Grand Est'},
   'FR-NOR': {en: 'Normandy'},
-  'IT-75': {it: 'Puglia'},
-  'IT-82': {it: 'Sicilia'},
+  'FR-PAC': {en: 'Provence-Alpes-Côte d’Azur'},
+  'FR-PDL': {en: 'Pays de la Loire'},
+  'GR-A1': {en: 'Attica'},
   'MX-DIF': {en: 'Mexico City'},
+  'NZ-MBH': {en: 'Marlborough'},
+  'RU-BU': {en: 'Buryatia'},
+  'RU-CE': {en: 'Chechnya'},
+  'RU-CU': {en: 'Chuvashia'},
+  'RU-KB': {en: 'Kabardino-Balkaria'},
+  'RU-KC': {en: 'Karachay-Cherkessia'},
+  'RU-LEN': {en: 'Leningrad Oblast'},
   'RU-MOS': {en: 'Moscow Oblast'},
+  'RU-UD': {en: 'Udmurtia'},
+  'RU-YEV': {en: 'Jewish Autonomous Oblast'},
   'TW-CYI': {en: 'Chiayi'},
   'TW-CYQ': {en: 'Chiayi County'},
   'UA-32': {en: 'Kyiv Oblast'},
   'UA-43': {en: 'Crimea'},
   'UA-51': {en: 'Odesa'},
-  'US-DC': {en: 'Washington, D.C.'},
+  'US-DC': {en: 'Washington, D.C.', tr: 'Washington, D.C.'},
 };
 
 /** The countries whose English region names in CLDR are folk names, such as "Odeshchyna". */
@@ -144,9 +154,19 @@ export const COUNTRIES_WITHOUT_CLDR_NAMES: readonly string[] = ['UA'];
 
 /** Types that Natural Earth's `type_en` has wrong. */
 export const REGION_TYPE_CORRECTIONS: Readonly<Record<string, RegionType>> = {
+  'AR-B': 'province',
+  'AR-V': 'province',
+  'BY-MI': 'region',
+  'EE-74': 'county',
+  'IN-HP': 'state',
+  'KH-18': 'province',
+  'KH-24': 'province',
   'KR-46': 'province',
   'KR-47': 'province',
   'KR-50': 'municipality',
+  'MN-035': 'province',
+  'MN-037': 'province',
+  'MN-064': 'province',
 };
 
 /**

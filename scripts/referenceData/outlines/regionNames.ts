@@ -6,16 +6,14 @@ import {
   REGION_NAME_CORRECTIONS,
 } from './corrections';
 import type {Division} from './divisions';
+import groupedRegionNames from './groupedRegionNames.json';
 
 /** A locale is absent if its name is unknown or equals the English one. */
 export type RegionNames = Partial<Record<Locale, string>>;
 
-/** The countries whose regions are groups of source features, with the language of `region`. */
-const GROUP_NAME_LOCALES: Readonly<Record<string, Locale>> = {
-  ES: 'es',
-  FR: 'fr',
-  IT: 'it',
-};
+/** Model-written translations for the regions that are groups of source features, which no source translates. */
+const GROUPED_REGION_NAMES: Readonly<Record<string, RegionNames>> =
+  groupedRegionNames;
 
 const subdivisionsSchema = v.object({
   subdivisions: v.object({
@@ -48,6 +46,7 @@ export function buildRegionNames(
         : cldrNames[regionId.replace('-', '').toLowerCase()];
       const name =
         REGION_NAME_CORRECTIONS[regionId]?.[locale] ??
+        GROUPED_REGION_NAMES[regionId]?.[locale] ??
         cldrName ??
         getSourceName(regionId, divisions, locale);
       // CLDR tells equal names apart with a trailing superscript digit.
@@ -76,13 +75,9 @@ function getSourceName(
   divisions: readonly Division[],
   locale: Locale,
 ): string | undefined {
-  const [{countryIso2, properties}] = divisions;
-  if (divisions.length === 1 && !(countryIso2 in GROUP_NAME_LOCALES)) {
-    return properties[`name_${locale}`];
-  }
-  if (GROUP_NAME_LOCALES[countryIso2] === locale) {
-    return properties.region;
-  }
-  return divisions.find(division => division.properties.iso_3166_2 === regionId)
-    ?.properties[`name_${locale}`];
+  const namesake =
+    divisions.length === 1
+      ? divisions[0]
+      : divisions.find(({properties}) => properties.iso_3166_2 === regionId);
+  return namesake?.properties[`name_${locale}`];
 }
