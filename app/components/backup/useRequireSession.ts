@@ -3,6 +3,7 @@ import {useCallback, useRef} from 'react';
 
 import {useServices} from '../../providers/ServicesContext';
 import {ApiError} from '../../services/api/ApiError';
+import {readSession} from '../../services/api/readSession';
 import {useShowFailure} from './useShowFailure';
 
 /**
@@ -15,26 +16,20 @@ export function useRequireSession(): (action: () => void) => Promise<void> {
   const showFailure = useShowFailure();
   const pendingActionRef = useRef<(() => void) | null>(null);
 
-  // An unreadable keychain counts as signed out, and signing in rewrites its entry.
-  const hasSession = useCallback(
-    () => keychain.getSession().then(Boolean, () => false),
-    [keychain],
-  );
-
   useFocusEffect(
     useCallback(() => {
       const action = pendingActionRef.current;
       pendingActionRef.current = null;
       if (action) {
-        hasSession().then(isSignedIn => isSignedIn && action());
+        readSession(keychain).then(session => session && action());
       }
-    }, [hasSession]),
+    }, [keychain]),
   );
 
   return async action => {
     if (!(await networkStatus.isConnected())) {
       showFailure(new ApiError({kind: 'offline'}));
-    } else if (await hasSession()) {
+    } else if (await readSession(keychain)) {
       action();
     } else {
       pendingActionRef.current = action;

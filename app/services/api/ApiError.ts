@@ -1,7 +1,19 @@
-import {isAxiosError, isCancel, type AxiosResponse} from 'axios';
+import {
+  isAxiosError,
+  isCancel,
+  type AxiosError,
+  type AxiosResponse,
+} from 'axios';
 import * as v from 'valibot';
 
 import {errorResponseSchema} from '../../../contracts/backupApi';
+
+declare module 'axios' {
+  interface InternalAxiosRequestConfig {
+    /** The value of `Date.now()` when the request was sent. */
+    startTime?: number;
+  }
+}
 
 export type ApiFailure =
   | {kind: 'cancelled'}
@@ -70,6 +82,17 @@ function classifyResponse(response: AxiosResponse): ApiFailure {
   }
 }
 
+/** React Native on Android reports OkHttp's call timeout as a network error, so the elapsed time counts too. */
+function isTimeout({code, config, response}: AxiosError): boolean {
+  if (code === 'ETIMEDOUT') {
+    return true;
+  }
+  if (response || !config?.startTime || !config.timeout) {
+    return false;
+  }
+  return Date.now() - config.startTime >= config.timeout;
+}
+
 /**
  * Converts an axios error to an `ApiError`, and returns any other `error` as is.
  * The axios error is not kept as a cause, since it holds the bearer token.
@@ -81,7 +104,7 @@ export function convertAxiosError(error: unknown): unknown {
   if (!isAxiosError(error)) {
     return error;
   }
-  if (error.code === 'ETIMEDOUT') {
+  if (isTimeout(error)) {
     return new ApiError({kind: 'timeout'});
   }
   return new ApiError(

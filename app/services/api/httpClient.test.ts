@@ -6,7 +6,10 @@ import {
   startTestServer,
   TEST_EMAIL,
 } from '../../../dev/testing/backupDevice';
+import {AxiosError} from 'axios';
+
 import {startFakeBackupServer} from '../../../dev/backupServer/startFakeBackupServer';
+import {addCleanupTask} from '../../../dev/testing/cleanupTasks';
 import {requestCode} from './accountRequests';
 import {fetchBackupMetadata} from './backupRequests';
 
@@ -44,6 +47,32 @@ test('a server that does not answer is a timeout', async () => {
   expect(await catchFailure(fetchBackupMetadata(httpClient))).toEqual({
     kind: 'timeout',
   });
+});
+
+test('a network error after 15 s, as Android reports a timeout, is a timeout', async () => {
+  const {httpClient} = await createBackupDevice();
+  interceptRequests(httpClient, async config => {
+    const now = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 15000);
+    addCleanupTask(() => now.mockRestore());
+    throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+  });
+
+  expect(await catchFailure(fetchBackupMetadata(httpClient))).toEqual({
+    kind: 'timeout',
+  });
+});
+
+test('an unreadable keychain does not prevent a sign-in request', async () => {
+  const server = await startTestServer();
+  const {httpClient, keychain} = await createBackupDevice(
+    undefined,
+    server.url,
+  );
+  jest.spyOn(keychain, 'getSession').mockRejectedValue(new Error('Bad key'));
+
+  await requestCode(httpClient, TEST_EMAIL);
+
+  expect(server.getLatestCode(TEST_EMAIL)).toMatch(/^\d{6}$/);
 });
 
 test('a stopped server is unreachable', async () => {

@@ -2,6 +2,7 @@ import axios, {type AxiosInstance} from 'axios';
 
 import type {Services} from '../platform/Services';
 import {ApiError, convertAxiosError, isApiFailure} from './ApiError';
+import {readSession} from './readSession';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -30,10 +31,11 @@ export function createHttpClient({
     if (!(await networkStatus.isConnected())) {
       throw new ApiError({kind: 'offline'});
     }
-    const session = await keychain.getSession();
+    const session = await readSession(keychain);
     if (session) {
       config.headers.setAuthorization(`Bearer ${session.token}`);
     }
+    config.startTime = Date.now();
     return config;
   });
 
