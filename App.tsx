@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
+import {AppEffects} from './app/components/startup/AppEffects';
 import {RootNavigator} from './app/navigation/RootNavigator';
 import {RootProviders} from './app/providers/RootProviders';
 import type {Services} from './app/services/platform/Services';
@@ -14,6 +15,7 @@ export default function App({services}: AppProps): ReactElement {
     <SafeAreaProvider>
       <RootProviders services={services}>
         <RootNavigator />
+        <AppEffects />
       </RootProviders>
     </SafeAreaProvider>
   );

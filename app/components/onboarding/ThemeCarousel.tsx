@@ -1,0 +1,91 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
+
+import {useTheme} from '../../providers/ThemeProvider';
+import type {Theme, ThemeId} from '../../styles/theme';
+import {SPACING} from '../../styles/tokens';
+import {TEXT_VARIANTS} from '../../styles/typography';
+import {AppText} from '../../ui/AppText';
+import {ThemeTile} from '../settings/ThemeTile';
+import {useDynamicThemeNote} from '../settings/useDynamicThemeNote';
+import {useThemeChoices} from '../settings/useThemeChoices';
+
+/** The last visible tile is cut, which shows that the row scrolls. */
+const VISIBLE_TILE_COUNT = 3.6;
+const LARGE_TEXT_VISIBLE_TILE_COUNT = 2.4;
+const LARGE_FONT_SCALE = 1.3;
+
+interface ThemeCarouselProps {
+  /** Differs from the theme in context during the preview of a Pro theme. */
+  storedThemeId: ThemeId;
+  onSelect: (theme: Theme) => void;
+}
+
+export function ThemeCarousel({
+  storedThemeId,
+  onSelect,
+}: ThemeCarouselProps): ReactElement {
+  const {t} = useTranslation();
+  const {width, fontScale} = useWindowDimensions();
+  const themes = useThemeChoices();
+  const shownThemeId = useTheme().id;
+  const dynamicThemeNote = useDynamicThemeNote();
+  const tileWidth = Math.round(
+    width /
+      (fontScale > LARGE_FONT_SCALE
+        ? LARGE_TEXT_VISIBLE_TILE_COUNT
+        : VISIBLE_TILE_COUNT),
+  );
+
+  function getNote(): string {
+    if (shownThemeId !== storedThemeId) {
+      return t('onboarding.proPreview', {
+        proTheme: t(`settings.themes.${shownThemeId}`),
+        freeTheme: t(`settings.themes.${storedThemeId}`),
+      });
+    }
+    return shownThemeId === 'dynamic'
+      ? dynamicThemeNote
+      : t('onboarding.themeHint');
+  }
+
+  return (
+    <>
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        aria-label={t('settings.theme')}
+        showsHorizontalScrollIndicator={false}
+        style={styles.scrollView}
+        contentContainerStyle={styles.tiles}>
+        {themes.map(theme => (
+          <ThemeTile
+            key={theme.id}
+            theme={theme}
+            width={tileWidth}
+            onSelect={onSelect}
+          />
+        ))}
+      </ScrollView>
+      <AppText
+        aria-live="polite"
+        variant="caption"
+        color="textMuted"
+        style={styles.note}>
+        {getNote()}
+      </AppText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: {marginHorizontal: -SPACING.lg},
+  tiles: {paddingHorizontal: SPACING.md},
+  // Two lines are reserved, so that a longer note does not move the tiles.
+  note: {
+    minHeight: 2 * TEXT_VARIANTS.caption.lineHeight,
+    marginTop: SPACING.sm,
+    paddingHorizontal: 2,
+  },
+});

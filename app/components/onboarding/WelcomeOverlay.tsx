@@ -1,0 +1,49 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {MARK_STATUSES} from '../../domain/userData';
+import {createThemedStyles} from '../../styles/createThemedStyles';
+import {RADIUS, SHADOWS, SPACING} from '../../styles/tokens';
+import {AppText} from '../../ui/AppText';
+import {StatusPill} from '../marks/StatusPill';
+
+/** The app's name and the legend of the map under it. */
+export function WelcomeOverlay(): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.overlay}>
+      <View style={[styles.plate, styles.name]}>
+        <AppText variant="heading" maxFontSizeMultiplier={1}>
+          {t('common.appName')}
+        </AppText>
+      </View>
+      <View aria-hidden style={[styles.plate, styles.legend]}>
+        {MARK_STATUSES.map(status => (
+          <StatusPill key={status} status={status} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  overlay: {flex: 1, justifyContent: 'space-between'},
+  plate: {
+    borderRadius: RADIUS.xl,
+    backgroundColor: colors.surface,
+    boxShadow: SHADOWS.floating,
+  },
+  name: {
+    alignSelf: 'flex-start',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 6,
+  },
+  legend: {
+    alignSelf: 'center',
+    flexDirection: 'row',
+    gap: SPACING.xs,
+    padding: SPACING.xs,
+  },
+}));
