@@ -2,6 +2,7 @@ import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 import type {Continent} from '../domain/places';
+import type {ThemeId} from '../styles/theme';
 
 export type TabParamList = {
   Map: undefined;
@@ -27,7 +28,7 @@ export type StackParamList = {
   VisitedSites: undefined;
   Settings: undefined;
   About: undefined;
-  Paywall: undefined;
+  Paywall: {themeId: ThemeId} | undefined;
   TravelBook: {tripId?: string} | undefined;
   BackupEmail: undefined;
   BackupCode: {email: string};

@@ -4,6 +4,7 @@ import type {
   Purchase,
 } from '../../app/services/platform/Billing';
 import {createSwitches, type Switches} from './switches';
+import {waitWhile} from './waitWhile';
 
 export const FAKE_PRICE = '$9.99';
 
@@ -26,10 +27,12 @@ export function createFakeBilling(
 
   return {
     async getPrice() {
+      await waitWhile(() => switches.isBillingPaused);
       const error = switches.isOffline ? 'offline' : switches.priceError;
       return error ? {error} : {price: FAKE_PRICE};
     },
     async buy() {
+      await waitWhile(() => switches.isBillingPaused);
       const error = getTransactionError();
       if (error) {
         return {error};
@@ -41,6 +44,7 @@ export function createFakeBilling(
       return FAKE_PURCHASE;
     },
     async restore() {
+      await waitWhile(() => switches.isBillingPaused);
       const error = getTransactionError();
       if (error) {
         return {error};

@@ -7,8 +7,8 @@ import {
   type FileSystem,
 } from '../../app/services/platform/FileSystem';
 import type {Switches} from './switches';
+import {waitWhile} from './waitWhile';
 
-const PAUSE_POLL_INTERVAL_MS = 20;
 const WRITE_STATEMENT = /\b(INSERT|UPDATE|DELETE)\b/i;
 const READ_STATEMENT = /^\s*(SELECT|WITH)\b/i;
 
@@ -44,11 +44,7 @@ function injectConnectionFaults(
   return {
     close: () => connection.close(),
     async execute(sql, parameters) {
-      while (switches.isDatabasePaused) {
-        await new Promise(resolve =>
-          setTimeout(resolve, PAUSE_POLL_INTERVAL_MS),
-        );
-      }
+      await waitWhile(() => switches.isDatabasePaused);
       if (switches.databaseFailure === 'write' && WRITE_STATEMENT.test(sql)) {
         throw new Error('database or disk is full');
       }

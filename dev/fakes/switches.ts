@@ -14,6 +14,8 @@ export interface Switches {
   billingError: BillingError | null;
   /** The answer of `getPrice()`. */
   priceError: BillingError | null;
+  /** Billing calls stay pending until this is false. */
+  isBillingPaused: boolean;
   /** Whether the store account owns Pro. A successful `buy()` sets it. */
   isProOwned: boolean;
   isPhotoPermissionDenied: boolean;
@@ -31,6 +33,7 @@ export function createSwitches(overrides: Partial<Switches> = {}): Switches {
     isDatabasePaused: false,
     billingError: null,
     priceError: null,
+    isBillingPaused: false,
     isProOwned: false,
     isPhotoPermissionDenied: false,
     isPdfGenerationFailing: false,

@@ -1,9 +1,8 @@
 import type {AppSession} from '../harness/openApp';
 import type {Scenario} from './scenario';
 
-/** Finds the button by its label in the app's current language. */
-export function openSettings({page, tap}: AppSession): Promise<void> {
-  return tap(page.getByRole('button', {name: 'Settings'}));
+export function openSettings({page, t, tap}: AppSession): Promise<void> {
+  return tap(page.getByRole('button', {name: t('topBar.settings')}));
 }
 
 async function scrollToEnd(app: AppSession): Promise<void> {

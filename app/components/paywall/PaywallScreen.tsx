@@ -26,6 +26,7 @@ const BENEFITS = [
 
 export function PaywallScreen({
   navigation,
+  route,
 }: ScreenProps<'Paywall'>): ReactElement {
   const {t} = useTranslation();
   const isPro = useSetting('isPro');
@@ -43,7 +44,7 @@ export function PaywallScreen({
     <Screen isFullBleed>
       <StatusBar barStyle="light-content" />
       <MapHeroLayout
-        mapTheme={THEMES.midnight}
+        mapTheme={THEMES[route.params?.themeId ?? 'midnight']}
         overlay={
           <IconButton
             icon="close"

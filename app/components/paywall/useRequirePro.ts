@@ -3,13 +3,17 @@ import {useQueryClient} from '@tanstack/react-query';
 import {useCallback, useRef} from 'react';
 
 import type {Settings} from '../../domain/userData';
+import type {StackParamList} from '../../navigation/routes';
 import {QUERY_KEYS} from '../../providers/queryClient';
 
 /**
  * Returns a function that runs `action` for a Pro user. For anyone else it opens
  * the Paywall, and runs `action` on return if they have Pro by then.
  */
-export function useRequirePro(): (action: () => void) => void {
+export function useRequirePro(): (
+  action: () => void,
+  paywallParams?: StackParamList['Paywall'],
+) => void {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const pendingActionRef = useRef<(() => void) | null>(null);
@@ -31,12 +35,12 @@ export function useRequirePro(): (action: () => void) => void {
   );
 
   return useCallback(
-    action => {
+    (action, paywallParams) => {
       if (getIsPro()) {
         action();
       } else {
         pendingActionRef.current = action;
-        navigation.navigate('Paywall');
+        navigation.navigate('Paywall', paywallParams);
       }
     },
     [getIsPro, navigation],

@@ -26,7 +26,7 @@ export function ThemeGrid(): ReactElement {
 
   function selectTheme({id, isPro}: Theme): void {
     if (isPro) {
-      requirePro(() => changeSettings({themeId: id}));
+      requirePro(() => changeSettings({themeId: id}), {themeId: id});
     } else {
       changeSettings({themeId: id});
     }

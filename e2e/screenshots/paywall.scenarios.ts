@@ -1,0 +1,46 @@
+import type {Switches} from '../../dev/fakes/switches';
+import {FAKE_PRICE} from '../../dev/fakes/fakeBilling';
+import type {AppSession} from '../harness/openApp';
+import type {Scenario} from './scenario';
+import {openSettings} from './settings.scenarios';
+
+async function openPaywall(app: AppSession): Promise<void> {
+  await openSettings(app);
+  await app.tap(app.page.getByRole('radio').nth(4));
+}
+
+function createPriceScenario(
+  name: string,
+  switches: Partial<Switches>,
+): Scenario {
+  return {name, options: {switches}, prepare: openPaywall};
+}
+
+function createPurchaseScenario(
+  name: string,
+  switches: Partial<Switches>,
+): Scenario {
+  return {
+    name,
+    async prepare(app) {
+      await openPaywall(app);
+      const buyButton = app.page.getByRole('button', {name: FAKE_PRICE});
+      await buyButton.waitFor();
+      await app.setSwitches(switches);
+      await app.tap(buyButton);
+    },
+  };
+}
+
+export const scenarios: Scenario[] = [
+  createPriceScenario('ready', {}),
+  createPriceScenario('price-loading', {isBillingPaused: true}),
+  createPriceScenario('price-unavailable', {priceError: 'unavailable'}),
+  createPriceScenario('price-offline', {isOffline: true}),
+  createPurchaseScenario('buying', {isBillingPaused: true}),
+  createPurchaseScenario('pending', {billingError: 'pending'}),
+  createPurchaseScenario('failed', {billingError: 'failed'}),
+  createPurchaseScenario('offline', {isOffline: true}),
+  createPurchaseScenario('already-owned', {isProOwned: true}),
+  createPurchaseScenario('unlocked', {}),
+];
