@@ -1,11 +1,7 @@
-import type {AppSession} from '../harness/openApp';
+import {openLanguageSheet} from '../harness/settingsSteps';
 import type {Scenario} from './scenario';
 
 const options = {isOnboarded: false};
-
-function openLanguageSheet({page, tap}: AppSession): Promise<void> {
-  return tap(page.getByTestId('language-row'));
-}
 
 export const scenarios: Scenario[] = [
   {name: 'welcome', options},

@@ -1,8 +1,8 @@
 import type {Switches} from '../../dev/fakes/switches';
 import {FAKE_PRICE} from '../../dev/fakes/fakeBilling';
 import type {AppSession} from '../harness/openApp';
+import {openSettings} from '../harness/settingsSteps';
 import type {Scenario} from './scenario';
-import {openSettings} from './settings.scenarios';
 
 async function openPaywall(app: AppSession): Promise<void> {
   await openSettings(app);

@@ -1,9 +1,6 @@
 import type {AppSession} from '../harness/openApp';
+import {openSettings} from '../harness/settingsSteps';
 import type {Scenario} from './scenario';
-
-export function openSettings({page, t, tap}: AppSession): Promise<void> {
-  return tap(page.getByRole('button', {name: t('topBar.settings')}));
-}
 
 async function scrollToEnd(app: AppSession): Promise<void> {
   await openSettings(app);

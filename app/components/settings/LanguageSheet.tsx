@@ -76,6 +76,7 @@ const useStyles = createThemedStyles(colors => ({
   grid: {flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs},
   cell: {padding: SPACING.xs},
   option: {
+    flexGrow: 1,
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',

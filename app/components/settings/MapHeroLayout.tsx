@@ -5,7 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ThemeContext} from '../../providers/ThemeProvider';
 import {createThemedStyles} from '../../styles/createThemedStyles';
 import type {Theme} from '../../styles/theme';
-import {RADIUS, SPACING} from '../../styles/tokens';
+import {RADIUS, SHADOWS, SPACING} from '../../styles/tokens';
 import {StaticMap} from '../map/StaticMap';
 import {HERO_FRAME, PREVIEW_STATUSES} from './previewMap';
 
@@ -63,6 +63,7 @@ const useStyles = createThemedStyles(colors => ({
     borderTopLeftRadius: RADIUS.xl,
     borderTopRightRadius: RADIUS.xl,
     backgroundColor: colors.background,
+    boxShadow: SHADOWS.raisedPanel,
   },
   content: {
     paddingTop: SPACING.xl,

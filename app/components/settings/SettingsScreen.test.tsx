@@ -59,3 +59,33 @@ test('the chosen language is stored', async () => {
   expect(await screen.findByText('Deutsch')).toBeOnTheScreen();
   expect((await getSettings(database)).locale).toBe('de');
 });
+
+describe('acceptance check 8', () => {
+  async function hideDisputedTerritories() {
+    const {user} = await renderSettings();
+    await user.press(
+      screen.getByRole('switch', {name: 'Disputed territories'}),
+    );
+    await screen.findByRole('switch', {checked: false});
+    await user.press(screen.getByRole('button', {name: 'Back'}));
+    return user;
+  }
+
+  test('with the toggle off, Search does not find a disputed territory', async () => {
+    const user = await hideDisputedTerritories();
+    await user.press(screen.getByRole('button', {name: /^Search/}));
+
+    await user.paste(
+      await screen.findByPlaceholderText(/^Search/),
+      'somaliland',
+    );
+
+    expect(await screen.findByText('No results')).toBeOnTheScreen();
+  });
+
+  test('with the toggle off, the total stays 195', async () => {
+    await hideDisputedTerritories();
+
+    expect(screen.getByText('0 / 195 · 0.0%')).toBeOnTheScreen();
+  });
+});

@@ -31,7 +31,7 @@ export function ThemePreview({
         {isLocked && <ProBadge />}
         {isSelected && (
           <View style={styles.check}>
-            <Icon name="check-bold" size={13} color="background" />
+            <Icon name="check-bold" size={12} color="background" />
           </View>
         )}
       </View>
@@ -53,13 +53,17 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
     boxShadow: SHADOWS.card,
   },
-  map: {height: 70, alignItems: 'flex-end', padding: 6},
+  map: {
+    height: 70,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+    gap: SPACING.xs,
+    padding: 6,
+  },
   check: {
-    position: 'absolute',
-    top: 6,
-    start: 6,
-    width: 20,
-    height: 20,
+    width: 18,
+    height: 18,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,

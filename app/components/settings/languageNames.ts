@@ -15,7 +15,7 @@ export const LANGUAGE_NAMES: Record<Locale, string> = {
   tr: 'Türkçe',
   ar: 'العربية',
   hi: 'हिन्दी',
-  id: 'Indonesia',
+  id: 'Bahasa Indonesia',
   ja: '日本語',
   ko: '한국어',
   zh: '简体中文',

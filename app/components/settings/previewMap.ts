@@ -11,7 +11,7 @@ function createEntries(
 
 /** The illustration of a theme. It is fixed, so that all three statuses show whatever the user has marked. */
 export const PREVIEW_STATUSES: CountryStatuses = new Map([
-  ...createEntries('been', 'AT BE CH CZ EG ES FR GR HR IS IT MA NL NO PT TR'),
+  ...createEntries('been', 'AT BE CH CZ EG ES FR GR HR IT MA NL NO PT TR'),
   ...createEntries('lived', 'DE GB'),
   ...createEntries('want', 'FI GE IE JO RO SN TN'),
 ]);

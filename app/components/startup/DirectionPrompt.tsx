@@ -9,7 +9,6 @@ import {AppText} from '../../ui/AppText';
 import {Button} from '../../ui/Button';
 import {IconTile} from '../../ui/IconTile';
 import {Sheet} from '../../ui/Sheet';
-import {LANGUAGE_NAMES} from '../settings/languageNames';
 
 /**
  * Offers the restart that applies the direction of the current language. Only a press restarts,
@@ -21,7 +20,6 @@ export function DirectionPrompt(): ReactElement | null {
   const {device} = useServices();
   const locale = useLocale();
   const [isOpen, setIsOpen] = useState(true);
-  const direction = isRightToLeft(locale) ? 'rightToLeft' : 'leftToRight';
 
   function restartApp(): void {
     setIsOpen(false);
@@ -38,11 +36,7 @@ export function DirectionPrompt(): ReactElement | null {
       title={t('settings.direction.title')}
       leading={<IconTile icon="swap-horizontal" />}
       onClose={() => setIsOpen(false)}>
-      <AppText color="textMuted">
-        {t(`settings.direction.${direction}`, {
-          language: LANGUAGE_NAMES[locale],
-        })}
-      </AppText>
+      <AppText color="textMuted">{t('settings.direction.message')}</AppText>
       <Button label={t('settings.direction.restart')} onPress={restartApp} />
       <Button
         label={t('settings.direction.later')}
