@@ -11,6 +11,7 @@ export const DISABLED_OPACITY = 0.45;
 /** Values for the `boxShadow` style. */
 export const SHADOWS = {
   card: '0 1px 4px rgba(29, 26, 36, 0.06)',
+  sheet: '0 -4px 20px rgba(29, 26, 36, 0.16)',
   floatingChip: '0 1px 3px rgba(29, 26, 36, 0.26)',
   raisedPanel: '0 -4px 18px rgba(10, 8, 14, 0.16)',
   floating: '0 4px 14px rgba(29, 26, 36, 0.14)',

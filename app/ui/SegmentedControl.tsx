@@ -36,6 +36,7 @@ export function SegmentedControl<Value extends string>({
               <AppText
                 variant="captionStrong"
                 color={isSelected ? 'text' : 'textMuted'}
+                maxFontSizeMultiplier={1.5}
                 isCentered>
                 {option.label}
               </AppText>

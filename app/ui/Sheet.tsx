@@ -14,6 +14,8 @@ const HANDLE_HEIGHT = 20;
 const MAX_SNACKBAR_INSET_FRACTION = 0.7;
 
 interface SheetProps extends SheetHeaderProps {
+  /** Leaves the screen behind the sheet undimmed, for a map whose colours the sheet changes. */
+  hasClearBackdrop?: boolean;
   children: ReactNode;
 }
 
@@ -21,7 +23,11 @@ interface SheetProps extends SheetHeaderProps {
  * A bottom sheet as tall as its content, open while mounted. `children` render
  * outside the navigator, so they get navigation through props.
  */
-export function Sheet({children, ...headerProps}: SheetProps): ReactElement {
+export function Sheet({
+  hasClearBackdrop,
+  children,
+  ...headerProps
+}: SheetProps): ReactElement {
   const {bottom} = useSafeAreaInsets();
   const window = useWindowDimensions();
   const [height, setHeight] = useState(0);
@@ -30,7 +36,10 @@ export function Sheet({children, ...headerProps}: SheetProps): ReactElement {
   );
 
   return (
-    <SheetFrame isFullHeight={false} onClose={headerProps.onClose}>
+    <SheetFrame
+      isFullHeight={false}
+      hasClearBackdrop={hasClearBackdrop}
+      onClose={headerProps.onClose}>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
           onAccessibilityEscape={headerProps.onClose}

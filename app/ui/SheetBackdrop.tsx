@@ -4,7 +4,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import type {ReactElement} from 'react';
 
-/** Dims the screen lightly, so that a change on the map stays visible behind its sheet. */
+/** Dims the screen lightly, so that a change stays visible behind its sheet. */
 export function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
   return (
     <BottomSheetBackdrop

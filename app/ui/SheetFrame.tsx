@@ -11,7 +11,8 @@ import {BackHandler, Keyboard, Platform} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {createThemedStyles} from '../styles/createThemedStyles';
-import {RADIUS, SPACING} from '../styles/tokens';
+import {RADIUS, SHADOWS, SPACING} from '../styles/tokens';
+import {ClearSheetBackdrop} from './ClearSheetBackdrop';
 import {SheetBackdrop} from './SheetBackdrop';
 import {SheetContainer} from './SheetContainer';
 import {SheetHandle} from './SheetHandle';
@@ -20,6 +21,7 @@ const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
 interface SheetFrameProps {
   isFullHeight: boolean;
+  hasClearBackdrop?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
@@ -27,6 +29,7 @@ interface SheetFrameProps {
 /** Presents a bottom sheet while it is mounted. `Sheet` and `ListSheet` supply its content. */
 export function SheetFrame({
   isFullHeight,
+  hasClearBackdrop,
   onClose,
   children,
 }: SheetFrameProps): ReactElement {
@@ -73,7 +76,7 @@ export function SheetFrame({
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
       enableContentPanningGesture={!isFullHeight}
       handleComponent={SheetHandle}
-      backdropComponent={SheetBackdrop}
+      backdropComponent={hasClearBackdrop ? ClearSheetBackdrop : SheetBackdrop}
       containerComponent={SheetContainer}
       backgroundStyle={styles.background}
       onDismiss={handleDismiss}>
@@ -88,5 +91,6 @@ const useStyles = createThemedStyles(colors => ({
     borderTopRightRadius: RADIUS.xl,
     borderRadius: 0,
     backgroundColor: colors.surface,
+    boxShadow: SHADOWS.sheet,
   },
 }));

@@ -16,6 +16,7 @@ function tapButton({page, tap}: AppSession, name: string): Promise<void> {
 export const scenarios: Scenario[] = [
   {name: 'first-run'},
   {name: 'europe', options: createOptions('IT')},
+  {name: 'many-cities', options: createOptions('IT', {profile: 'tenTimes'})},
   {name: 'dark', options: createOptions('IT', {theme: 'aurora', isPro: true})},
   {
     name: 'country-sheet',

@@ -5,6 +5,7 @@ import Svg from 'react-native-svg';
 import type {Viewport} from '../../domain/geometry/camera';
 import {selectDetailLevel} from '../../domain/geometry/outline';
 import {getViewBox} from '../../domain/geometry/pathData';
+import {layOutCityDots} from '../../domain/geometry/scene';
 import {useTheme} from '../../providers/ThemeProvider';
 import {getCountry} from '../../services/reference/countries';
 import {CityDots} from './CityDots';
@@ -38,6 +39,11 @@ export function DetailLayer({
       isDetailed ? buildDetailScene(viewport) : buildCoarseScene(viewport),
     [isDetailed, viewport],
   );
+  const cityDots = useMemo(() => {
+    const visited = layOutCityDots(cityPoints.visited, viewport);
+    const want = layOutCityDots(cityPoints.want, viewport);
+    return {visited, want, centers: [...visited.centers, ...want.centers]};
+  }, [cityPoints, viewport]);
   const isWorldView = selectDetailLevel(viewport.resolution) === 'world';
   // The dots of unmarked territories would litter the oceans of the whole world.
   const dots = scene.dots.filter(
@@ -107,14 +113,12 @@ export function DetailLayer({
           />
         )}
         <CityDots
-          points={cityPoints.want}
-          viewport={viewport}
+          dots={cityDots.want}
           fill={colors.surface}
           stroke={colors.want}
         />
         <CityDots
-          points={cityPoints.visited}
-          viewport={viewport}
+          dots={cityDots.visited}
           fill={colors.text}
           stroke={colors.surface}
         />
@@ -123,6 +127,7 @@ export function DetailLayer({
         viewport={viewport}
         statuses={statuses}
         hiddenIso2s={hiddenIso2s}
+        cityDots={cityDots.centers}
       />
     </View>
   );

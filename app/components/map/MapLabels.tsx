@@ -1,6 +1,7 @@
 import {useMemo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import type {Point} from '../../domain/geometry/bounds';
 import type {Viewport} from '../../domain/geometry/camera';
 import {layOutLabels, type MapLabel} from '../../domain/geometry/labels';
 import {useLocale} from '../../providers/LocaleProvider';
@@ -17,12 +18,15 @@ interface MapLabelsProps {
   viewport: Viewport;
   statuses: MapStatuses;
   hiddenIso2s: ReadonlySet<string>;
+  /** Screen points that no label may cover. */
+  cityDots: readonly Point[];
 }
 
 export function MapLabels({
   viewport,
   statuses,
   hiddenIso2s,
+  cityDots,
 }: MapLabelsProps): ReactElement {
   const {colors} = useTheme();
   const locale = useLocale();
@@ -36,8 +40,9 @@ export function MapLabels({
           getCountryName: iso2 => getCountryName(iso2, locale),
           getRegionName: id => getRegion(id, locale)?.name ?? id,
         },
+        cityDots,
       ),
-    [hiddenIso2s, locale, viewport],
+    [cityDots, hiddenIso2s, locale, viewport],
   );
 
   function getLabelColors({id, countryIso2, placement}: MapLabel): {

@@ -55,6 +55,7 @@ export function MapStatusSheet({
           : createCountryTarget(countryIso2, locale)
       }
       subtitle={getSubtitle()}
+      hasClearBackdrop
       onClose={onClose}
       onOpenCountry={iso2 => navigation.navigate('CountryDetail', {iso2})}
     />

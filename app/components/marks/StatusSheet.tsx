@@ -15,6 +15,7 @@ import {StatusButtons} from './StatusButtons';
 interface StatusSheetProps {
   target: MarkTarget;
   subtitle: string;
+  hasClearBackdrop?: boolean;
   onClose: () => void;
   /** Adds the "About" row, which closes the sheet and then calls this. */
   onOpenCountry?: (iso2: string) => void;
@@ -24,6 +25,7 @@ interface StatusSheetProps {
 export function StatusSheet({
   target,
   subtitle,
+  hasClearBackdrop,
   onClose,
   onOpenCountry,
 }: StatusSheetProps): ReactElement {
@@ -41,6 +43,7 @@ export function StatusSheet({
       title={target.name}
       subtitle={subtitle}
       leading={<Flag iso2={target.countryIso2} width={44} />}
+      hasClearBackdrop={hasClearBackdrop}
       onClose={onClose}>
       <StatusButtons target={target} />
       <RowGroup style={styles.rows}>

@@ -5,7 +5,7 @@ import {
 import {layOutLabels} from './labels';
 
 /** Returns the labels of a view centred on `iso2`, in which every outline is called `name`. */
-function layOutAround(iso2, resolution, name) {
+function layOutAround(iso2, resolution, name, cityDots = []) {
   const {x, y} = getCountryOutline(iso2).labelBox;
   return layOutLabels(
     getCountryOutlines(),
@@ -14,6 +14,7 @@ function layOutAround(iso2, resolution, name) {
       getCountryName: () => name,
       getRegionName: () => name,
     },
+    cityDots,
   );
 }
 
@@ -44,4 +45,10 @@ test('region labels replace the label of their country', () => {
   const ids = layOutAround('US', 200, 'Name').map(({id}) => id);
 
   expect([ids.includes('US-KS'), ids.includes('US')]).toEqual([true, false]);
+});
+
+test('a label moves off a city dot', () => {
+  const labels = layOutAround('ES', 450, 'Spain', [{x: 195, y: 400}]);
+
+  expect(labels.find(({id}) => id === 'ES').y).toBe(388);
 });

@@ -54,11 +54,15 @@ type LabelText = Pick<MapLabel, 'lines' | 'fontSize'>;
 /** The positions of one label, in order of preference. */
 type LabelOptions = readonly MapLabel[];
 
-/** Returns the labels that fit in `viewport` and overlap no other label. One outside its country also avoids the dots. */
+/**
+ * Returns the labels that fit in `viewport` and cover no other label and none of `cityDots`,
+ * which are screen points. A label outside its country also avoids the dots of small countries.
+ */
 export function layOutLabels(
   countries: readonly CountryOutline[],
   viewport: Viewport,
   names: LabelNames,
+  cityDots: readonly Point[],
 ): MapLabel[] {
   const visibleBounds = getVisibleBounds(viewport);
   const visibleCountries = countries.filter(country =>
@@ -75,23 +79,27 @@ export function layOutLabels(
   const candidates = visibleCountries
     .flatMap((country): LabelOptions[] =>
       hasVisibleRegions(country, viewport.resolution)
-        ? createRegionLabels(country, viewport, names).map(label => [label])
+        ? country
+            .getRegions()
+            .map(region =>
+              createRegionLabelOptions(region, country.id, viewport, names),
+            )
         : [createCountryLabelOptions(country, viewport, names)],
     )
     .filter(options => options.length > 0)
     .sort(([first], [second]) => second.fontSize - first.fontSize);
 
   const labels: MapLabel[] = [];
-  const labelBounds: Bounds[] = [];
+  const occupiedBounds = cityDots.map(point => createBounds(point));
   for (const options of candidates) {
     const label = options.find(
       option =>
-        !overlapsAny(option, labelBounds) &&
+        !overlapsAny(option, occupiedBounds) &&
         !(option.placement === 'outside' && overlapsAny(option, dotBounds)),
     );
     if (label) {
       labels.push(label);
-      labelBounds.push(getLabelBounds(label));
+      occupiedBounds.push(getLabelBounds(label));
     }
   }
   return labels;
@@ -102,21 +110,30 @@ function overlapsAny(label: MapLabel, boundsList: readonly Bounds[]): boolean {
   return boundsList.some(other => intersectsBounds(bounds, other));
 }
 
-function createRegionLabels(
-  country: CountryOutline,
+function createRegionLabelOptions(
+  region: Outline,
+  countryIso2: string,
   viewport: Viewport,
   {getRegionName}: LabelNames,
-): MapLabel[] {
-  return country.getRegions().flatMap(region => {
-    const {id, labelBox} = region;
-    const center = toScreenPoint(labelBox, viewport);
-    const text =
-      isOnScreen(center, viewport) &&
-      fitText(getRegionName(id), region, viewport, REGION_FONT_SIZES);
-    return text
-      ? [{id, countryIso2: country.id, placement: 'region', ...center, ...text}]
-      : [];
-  });
+): LabelOptions {
+  const {id, labelBox} = region;
+  const center = toScreenPoint(labelBox, viewport);
+  const text =
+    isOnScreen(center, viewport) &&
+    fitText(getRegionName(id), region, viewport, REGION_FONT_SIZES);
+  return text
+    ? createInsideOptions(
+        {id, countryIso2, placement: 'region', ...center, ...text},
+        labelBox.height / viewport.resolution,
+      )
+    : [];
+}
+
+/** Returns `label`, and copies above and below it if `boxHeight`, in points, has room for them. */
+function createInsideOptions(label: MapLabel, boxHeight: number): LabelOptions {
+  const textHeight = label.lines.length * label.fontSize;
+  const offsets = boxHeight >= 1.8 * textHeight ? [0, -1, 1] : [0];
+  return offsets.map(offset => ({...label, y: label.y + offset * textHeight}));
 }
 
 function createCountryLabelOptions(
@@ -133,7 +150,10 @@ function createCountryLabelOptions(
   const name = getCountryName(id);
   const text = fitText(name, country, viewport, COUNTRY_FONT_SIZES);
   if (text) {
-    return [{id, countryIso2: id, placement: 'country', ...center, ...text}];
+    return createInsideOptions(
+      {id, countryIso2: id, placement: 'country', ...center, ...text},
+      labelBox.height / resolution,
+    );
   }
   if (
     country.dotResolution === null ||

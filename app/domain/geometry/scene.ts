@@ -91,3 +91,18 @@ export function thinPoints(
   }
   return [...pointsByCell.values()];
 }
+
+/** In points. */
+export interface DotGroup {
+  centers: readonly Point[];
+  radius: number;
+}
+
+/** Returns the dots for the cities at the world `points`: fewer and smaller the farther the map is zoomed out. */
+export function layOutCityDots(
+  points: readonly Point[],
+  viewport: Viewport,
+): DotGroup {
+  const radius = clamp(50 / Math.sqrt(viewport.resolution), 1, 4);
+  return {centers: thinPoints(points, viewport, 4 * radius), radius};
+}
