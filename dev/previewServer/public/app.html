@@ -46,6 +46,11 @@
         font: 16px Manrope-Bold;
         text-size-adjust: none;
       }
+      /* A covered screen keeps its layout on a phone. Without it, FlashList measures rows as 0 high and mounts them all. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
