@@ -39,6 +39,15 @@ test('a year lists its dated entries newest first, then its first visits', () =>
   ]);
 });
 
+test('a site visit during a trip follows that trip', () => {
+  const [{entries}] = buildFrom({
+    trips: [createTrip('A', '2024-06-01', '2024-06-10')],
+    unescoVisits: [{siteId: 7, visitedAt: '2024-06-10'}],
+  });
+
+  expect(entries.map(entry => entry.type)).toEqual(['trip', 'siteVisit']);
+});
+
 test('a trip across New Year appears in both years with its days split', () => {
   const trips = [createTrip('A', '2025-12-30', '2026-01-03')];
 

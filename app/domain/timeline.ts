@@ -27,7 +27,8 @@ export interface TimelineSources {
 function getDatedEntries({trips, unescoVisits}: TimelineSources): DatedEntry[] {
   const entries: DatedEntry[] = trips.map(trip => ({
     type: 'trip',
-    date: trip.startDate,
+    // By its end date, a trip sorts above the visits that were made during it.
+    date: trip.endDate,
     trip,
   }));
   for (const {siteId, visitedAt} of unescoVisits) {
@@ -57,10 +58,8 @@ export function buildTimeline(sources: TimelineSources): TimelineYear[] {
   }
 
   for (const entry of getDatedEntries(sources)) {
-    const lastYear = getYear(
-      entry.type === 'trip' ? entry.trip.endDate : entry.date,
-    );
-    for (let year = getYear(entry.date); year <= lastYear; year++) {
+    const firstDate = entry.type === 'trip' ? entry.trip.startDate : entry.date;
+    for (let year = getYear(firstDate); year <= getYear(entry.date); year++) {
       addEntry(year, entry);
     }
   }

@@ -6,16 +6,15 @@ import {SPACING} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
 import {Flag} from '../../ui/Flag';
 
-const SLOT_COUNT = 3;
-
 interface FlagRowProps {
   iso2s: readonly string[];
+  slotCount?: number;
 }
 
-/** Shows three flags at most. With more countries, the last slot counts the rest. */
-export function FlagRow({iso2s}: FlagRowProps): ReactElement {
+/** Shows `slotCount` flags at most. With more countries, the last slot counts the rest. */
+export function FlagRow({iso2s, slotCount = 3}: FlagRowProps): ReactElement {
   const {formatNumber} = useFormatters();
-  const flagCount = iso2s.length > SLOT_COUNT ? SLOT_COUNT - 1 : iso2s.length;
+  const flagCount = iso2s.length > slotCount ? slotCount - 1 : iso2s.length;
   return (
     <View aria-hidden style={styles.row}>
       {iso2s.slice(0, flagCount).map(iso2 => (

@@ -6,9 +6,8 @@ import {StyleSheet, View} from 'react-native';
 import {countDistinctDays} from '../../domain/dates';
 import {TopBar} from '../../navigation/TopBar';
 import {SPACING} from '../../styles/tokens';
-import {ErrorState} from '../../ui/ErrorState';
 import {FloatingAddButton} from '../../ui/FloatingAddButton';
-import {LoadingState} from '../../ui/LoadingState';
+import {PendingQueries} from '../../ui/PendingQueries';
 import {Screen} from '../../ui/Screen';
 import {SegmentedControl} from '../../ui/SegmentedControl';
 import {TabTitle} from '../../ui/TabTitle';
@@ -21,7 +20,8 @@ type ViewMode = 'list' | 'timeline';
 export function TripsScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {data: trips, isError, refetch} = useTrips();
+  const tripsQuery = useTrips();
+  const trips = tripsQuery.data;
   const [viewMode, setViewMode] = useState<ViewMode>('list');
 
   const subtitle = useMemo(
@@ -33,11 +33,8 @@ export function TripsScreen(): ReactElement {
   );
 
   function renderContent(): ReactElement {
-    if (isError) {
-      return <ErrorState onRetry={refetch} />;
-    }
-    if (!trips) {
-      return <LoadingState />;
+    if (!trips || tripsQuery.isError) {
+      return <PendingQueries queries={[tripsQuery]} />;
     }
     return viewMode === 'list' ? (
       <TripList trips={trips} />

@@ -6,19 +6,18 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {SPACING} from '../../../styles/tokens';
+import {HERO_SCROLL_OFFSET} from '../../../ui/DetailHero';
+import {DetailToolbar} from '../../../ui/DetailToolbar';
 import {Screen} from '../../../ui/Screen';
 import type {TripDetails} from '../useTripDetails';
 import {PHOTO_GAP, PhotoCell} from './PhotoCell';
 import {TripActions} from './TripActions';
-import {HERO_HEIGHT, TripHero} from './TripHero';
+import {TripHero} from './TripHero';
 import {TripOverview} from './TripOverview';
-import {TripToolbar} from './TripToolbar';
 
 const COLUMN_COUNT = 3;
 /** The grid's cells have padding of their own, which the rest of the list cancels. */
 const GRID_MARGIN = SPACING.lg - PHOTO_GAP / 2;
-/** Where the hero has scrolled out from under the toolbar. */
-const TOOLBAR_FILL_OFFSET = HERO_HEIGHT - 84;
 
 interface TripDetailProps {
   details: TripDetails;
@@ -34,14 +33,22 @@ export function TripDetail({details}: TripDetailProps): ReactElement {
 
   return (
     <Screen isFullBleed>
-      <TripToolbar trip={trip} isFilled={isScrolled} />
+      <DetailToolbar
+        title={trip.name}
+        isFilled={isScrolled}
+        action={{
+          icon: 'pencil-outline',
+          label: t('trips.editTrip'),
+          onPress: () => navigation.navigate('TripEditor', {tripId: trip.id}),
+        }}
+      />
       <FlashList
         data={photos}
         numColumns={COLUMN_COUNT}
         keyExtractor={photo => photo.id}
         maintainVisibleContentPosition={{disabled: true}}
         onScroll={event =>
-          setIsScrolled(event.nativeEvent.contentOffset.y > TOOLBAR_FILL_OFFSET)
+          setIsScrolled(event.nativeEvent.contentOffset.y > HERO_SCROLL_OFFSET)
         }
         contentContainerStyle={{
           paddingHorizontal: GRID_MARGIN,

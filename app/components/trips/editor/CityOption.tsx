@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 
 import type {CityMatch} from '../../../domain/places';
 import {useLocale} from '../../../providers/LocaleProvider';
-import {getCountryName} from '../../../services/reference/countries';
 import {CheckboxMark} from '../../../ui/CheckboxMark';
 import {Flag} from '../../../ui/Flag';
 import {HighlightedText} from '../../../ui/HighlightedText';
 import {ListRow} from '../../../ui/ListRow';
+import {describeCityLocation, formatMatchName} from '../../places/describeCity';
 
 interface CityOptionProps {
   match: CityMatch;
@@ -24,15 +24,12 @@ export function CityOption({
 }: CityOptionProps): ReactElement {
   const {t} = useTranslation();
   const locale = useLocale();
-  const separator = t('common.listSeparator');
-  const name = alternateName ? `${alternateName} · ${city.name}` : city.name;
-  const location = [city.admin1, getCountryName(city.countryIso2, locale)]
-    .filter(Boolean)
-    .join(separator);
+  const name = formatMatchName(city.name, alternateName);
+  const location = describeCityLocation(city, locale, t);
   return (
     <ListRow
       role="checkbox"
-      aria-label={[name, location].join(separator)}
+      aria-label={[name, location].join(t('common.listSeparator'))}
       aria-checked={isSelected}
       leading={<Flag iso2={city.countryIso2} />}
       title={<HighlightedText text={name} query={query} />}

@@ -34,6 +34,7 @@ export function PhotosField({
   const listRef = useRef<FlatList<StoredPhoto>>(null);
   const {progress} = picker;
   const photoCount = photos.length;
+  const previousCountRef = useRef(photoCount);
   const hasLimit = !isPro && photoCount <= FREE_PHOTO_LIMIT;
 
   function removePhoto(photo: StoredPhoto): void {
@@ -49,6 +50,13 @@ export function PhotosField({
     listRef.current?.scrollToOffset({offset: 0});
   }
 
+  function revealAddedPhoto(contentWidth: number): void {
+    if (photoCount > previousCountRef.current) {
+      listRef.current?.scrollToOffset({offset: contentWidth});
+    }
+    previousCountRef.current = photoCount;
+  }
+
   return (
     <View>
       <FieldLabel
@@ -60,6 +68,23 @@ export function PhotosField({
         }
       />
       <View style={styles.rows}>
+        {progress ? (
+          <View style={styles.progress}>
+            <AppText aria-live="polite" variant="captionStrong">
+              {t('trips.photos.progress', {
+                position: progress.position,
+                total: progress.total,
+              })}
+            </AppText>
+            <ProgressBar fraction={progress.position / progress.total} />
+          </View>
+        ) : (
+          <AddPhotosButton
+            isBusy={picker.isBusy}
+            requiresPro={getRemainingPhotoCount(photoCount, isPro) === 0}
+            onPress={picker.addPhotos}
+          />
+        )}
         {photoCount > 0 && (
           <FlatList
             ref={listRef}
@@ -68,6 +93,7 @@ export function PhotosField({
             keyExtractor={photo => photo.id}
             initialNumToRender={5}
             windowSize={5}
+            onContentSizeChange={revealAddedPhoto}
             keyboardShouldPersistTaps="handled"
             showsHorizontalScrollIndicator={false}
             style={styles.list}
@@ -86,23 +112,6 @@ export function PhotosField({
           <AppText variant="caption" color="textMuted">
             {t('trips.photos.coverHint')}
           </AppText>
-        )}
-        {progress ? (
-          <View style={styles.progress}>
-            <AppText aria-live="polite" variant="captionStrong">
-              {t('trips.photos.progress', {
-                position: progress.position,
-                total: progress.total,
-              })}
-            </AppText>
-            <ProgressBar fraction={progress.position / progress.total} />
-          </View>
-        ) : (
-          <AddPhotosButton
-            isBusy={picker.isBusy}
-            requiresPro={getRemainingPhotoCount(photoCount, isPro) === 0}
-            onPress={picker.addPhotos}
-          />
         )}
       </View>
       {picker.problem !== null && <FieldError message={picker.problem} />}

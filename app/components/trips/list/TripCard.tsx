@@ -72,7 +72,7 @@ export const TripCard = memo(function TripCardView({
 
 const styles = StyleSheet.create({
   target: {marginBottom: SPACING.md},
-  cover: {height: 148, flexDirection: 'row', padding: SPACING.md},
+  cover: {height: 160, flexDirection: 'row', padding: SPACING.md},
   leadingBadge: {flex: 1},
   caption: {
     flexDirection: 'row',

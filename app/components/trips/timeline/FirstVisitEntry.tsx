@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Locale} from '../../../domain/locales';
+import type {City} from '../../../domain/places';
 import type {PlaceMark} from '../../../domain/userData';
 import {useCities} from '../../../hooks/useCities';
 import {useLocale} from '../../../providers/LocaleProvider';
@@ -16,18 +17,18 @@ interface FirstVisitEntryProps {
   mark: PlaceMark;
 }
 
-function useMarkedPlace(
+function findMarkedPlace(
   {kind, refId}: PlaceMark,
+  cities: readonly City[],
   locale: Locale,
 ): {name: string; countryIso2: string} | undefined {
-  const {data: cities} = useCities(kind === 'city' ? [Number(refId)] : []);
   switch (kind) {
     case 'country':
       return {name: getCountryName(refId, locale), countryIso2: refId};
     case 'region':
       return getRegion(refId, locale);
     case 'city':
-      return cities?.find(city => String(city.id) === refId);
+      return cities.find(city => String(city.id) === refId);
   }
 }
 
@@ -35,14 +36,17 @@ export function FirstVisitEntry({mark}: FirstVisitEntryProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const locale = useLocale();
-  const place = useMarkedPlace(mark, locale);
+  const cityId = mark.kind === 'city' ? Number(mark.refId) : undefined;
+  const {data: cities = [], isFetching} = useCities(cityId ? [cityId] : []);
+  const place = findMarkedPlace(mark, cities, locale);
   const firstVisit = t('trips.timeline.firstVisit');
   const isCountry = mark.kind === 'country';
-  const cityId = mark.kind === 'city' ? Number(mark.refId) : undefined;
 
   return (
     <VisitEntry
-      title={place?.name ?? '…'}
+      title={
+        place?.name ?? (isFetching ? '…' : t('trips.timeline.unknownPlace'))
+      }
       subtitle={
         place && !isCountry
           ? `${firstVisit} · ${getCountryName(place.countryIso2, locale)}`

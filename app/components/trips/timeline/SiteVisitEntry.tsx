@@ -24,7 +24,7 @@ export function SiteVisitEntry({
   const locale = useLocale();
   const {formatDate} = useFormatters();
   const {referenceDatabase} = useDatabases();
-  const {data: sites} = useQuery({
+  const {data: sites, isFetching} = useQuery({
     queryKey: ['timelineSite', siteId, locale],
     queryFn: () => getSitesByIds(referenceDatabase, [siteId], locale),
   });
@@ -33,7 +33,9 @@ export function SiteVisitEntry({
 
   return (
     <VisitEntry
-      title={site?.name ?? '…'}
+      title={
+        site?.name ?? (isFetching ? '…' : t('trips.timeline.unknownPlace'))
+      }
       subtitle={`${t('trips.timeline.site')} · ${formatDate(date)}`}
       leading={<IconTile icon="bank" size={32} />}
       onPress={

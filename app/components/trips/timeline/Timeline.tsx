@@ -8,8 +8,7 @@ import {
 } from '../../../domain/timeline';
 import type {TripSummary} from '../../../domain/trips';
 import {useUnescoVisits} from '../../../hooks/useUnescoVisits';
-import {ErrorState} from '../../../ui/ErrorState';
-import {LoadingState} from '../../../ui/LoadingState';
+import {PendingQueries} from '../../../ui/PendingQueries';
 import {useMarks} from '../../marks/useMarks';
 import {TabList} from '../TabList';
 import {TripsEmptyState} from '../TripsEmptyState';
@@ -42,7 +41,8 @@ export function Timeline({trips}: TimelineProps): ReactElement {
   const countryMarks = useMarks('country');
   const regionMarks = useMarks('region');
   const cityMarks = useMarks('city');
-  const {data: unescoVisits, isError, refetch} = useUnescoVisits();
+  const visitsQuery = useUnescoVisits();
+  const unescoVisits = visitsQuery.data;
 
   const rows = useMemo(() => {
     if (!unescoVisits) {
@@ -58,11 +58,8 @@ export function Timeline({trips}: TimelineProps): ReactElement {
     );
   }, [cityMarks, countryMarks, regionMarks, trips, unescoVisits]);
 
-  if (isError) {
-    return <ErrorState onRetry={refetch} />;
-  }
   if (!rows) {
-    return <LoadingState />;
+    return <PendingQueries queries={[visitsQuery]} />;
   }
   if (rows.length === 0) {
     return (
