@@ -12,6 +12,7 @@ import {
   createReferenceDatabase,
   openUserDatabase,
 } from '../services/storage/openDatabases';
+import {removeBookFiles} from '../services/travelBook/bookFiles';
 import type {Databases} from './DatabasesContext';
 
 /** Opens the user database and caches what the first screen needs, so it draws with no loading state. */
@@ -39,6 +40,7 @@ export async function loadStartupData(
   startPhotoSweep(services.fileSystem, userDatabase);
   // A failed cleanup runs again at the next start-up.
   await removeBackupTemporaryFiles(services.fileSystem).catch(() => undefined);
+  await removeBookFiles(services.fileSystem);
   return {
     userDatabase,
     referenceDatabase: createReferenceDatabase(databaseDriver),

@@ -1,0 +1,38 @@
+import {useEffect, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AccessibilityInfo} from 'react-native';
+
+import type {BookFailureCode} from '../../services/travelBook/bookFailure';
+import {Button} from '../../ui/Button';
+import {EmptyState} from '../../ui/EmptyState';
+
+interface FailureStepProps {
+  failureCode: BookFailureCode;
+  onRetry: () => void;
+  onChangeContents: () => void;
+}
+
+export function FailureStep({
+  failureCode,
+  onRetry,
+  onChangeContents,
+}: FailureStepProps): ReactElement {
+  const {t} = useTranslation();
+  const title = t(`travelBook.errors.${failureCode}.title`);
+  const canRetry = failureCode !== 'tooLarge';
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+
+  return (
+    <EmptyState
+      icon="book-alert-outline"
+      title={title}
+      message={t(`travelBook.errors.${failureCode}.message`)}>
+      {canRetry && <Button label={t('common.retry')} onPress={onRetry} />}
+      <Button
+        variant={canRetry ? 'text' : 'primary'}
+        label={t('travelBook.changeContents')}
+        onPress={onChangeContents}
+      />
+    </EmptyState>
+  );
+}

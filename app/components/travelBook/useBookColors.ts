@@ -1,0 +1,9 @@
+import {useTheme} from '../../providers/ThemeProvider';
+import type {ThemeColors} from '../../styles/theme';
+import {THEMES} from '../../styles/themes';
+
+/** A book is printed on light paper, so a dark theme gives way to the default one. */
+export function useBookColors(): ThemeColors {
+  const {isDark, colors} = useTheme();
+  return isDark ? THEMES.coral.colors : colors;
+}
