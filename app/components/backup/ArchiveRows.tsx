@@ -61,9 +61,15 @@ export function ArchiveRows(): ReactElement {
   // The picker copies the file before it resolves, which takes a while for a large archive.
   const pickMutation = useMutation({
     mutationFn: () => documentPicker.pickDocument(),
-    onSuccess: document => document && startRestore(document.path),
     onError: useShowFailure(),
   });
+
+  function handleRestorePress(): void {
+    // A callback passed to `mutate` does not run once the user has left Settings.
+    pickMutation.mutate(undefined, {
+      onSuccess: document => document && startRestore(document.path),
+    });
+  }
 
   return (
     <>
@@ -80,7 +86,7 @@ export function ArchiveRows(): ReactElement {
         title={t('backup.restoreFromFile')}
         subtitle={t('backup.restoreFromFileHint')}
         disabled={pickMutation.isPending}
-        onPress={() => pickMutation.mutate()}
+        onPress={handleRestorePress}
       />
       {operationState && <OperationDialog {...operationState} />}
     </>

@@ -107,18 +107,23 @@ export function BackupCodeScreen({
         <AppText variant="caption" color="textMuted" style={styles.hint}>
           {t('backup.code.hint', {minutes: CODE_LIFETIME_MINUTES})}
         </AppText>
-        <Button
-          variant="text"
-          label={
-            canResend
-              ? t('backup.code.resend')
-              : t('backup.code.resendIn', {seconds: resendSeconds})
-          }
-          isDisabled={!canResend || signInMutation.isPending}
-          isLoading={resendMutation.isPending}
-          onPress={resendMutation.mutate}
-          style={styles.resend}
-        />
+        {canResend ? (
+          <Button
+            variant="text"
+            label={t('backup.code.resend')}
+            isDisabled={signInMutation.isPending}
+            isLoading={resendMutation.isPending}
+            onPress={resendMutation.mutate}
+            style={styles.resend}
+          />
+        ) : (
+          <AppText
+            variant="bodyStrong"
+            color="textMuted"
+            style={styles.countdown}>
+            {t('backup.code.resendIn', {seconds: resendSeconds})}
+          </AppText>
+        )}
       </ScreenScrollView>
       <ScreenFooter>
         <Button
@@ -134,5 +139,6 @@ export function BackupCodeScreen({
 
 const styles = StyleSheet.create({
   hint: {marginTop: SPACING.lg},
+  countdown: {paddingVertical: SPACING.lg},
   resend: {alignSelf: 'flex-start', paddingHorizontal: 0},
 });

@@ -44,7 +44,12 @@ export function SignInIntro({
 
 const useStyles = createThemedStyles(colors => ({
   container: {gap: SPACING.xs, paddingBottom: SPACING.xl},
-  mapCard: {height: 156, marginBottom: SPACING.lg},
+  mapCard: {
+    height: 156,
+    borderWidth: 1,
+    borderColor: colors.border,
+    marginBottom: SPACING.lg,
+  },
   badge: {
     position: 'absolute',
     start: SPACING.md,
