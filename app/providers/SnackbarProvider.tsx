@@ -7,6 +7,7 @@ import {
   type ReactNode,
 } from 'react';
 import {AccessibilityInfo} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
 
@@ -48,6 +49,10 @@ export function SnackbarProvider({
   children,
 }: SnackbarProviderProps): ReactElement {
   const safeAreaInsets = useSafeAreaInsets();
+  // The toast library avoids the keyboard only on iOS.
+  const keyboardHeight = useKeyboardState(state =>
+    state.isVisible ? state.height : 0,
+  );
   const [insets, setInsets] = useState<readonly {height: number}[]>([]);
 
   const addInset = useCallback<AddInset>(height => {
@@ -56,10 +61,9 @@ export function SnackbarProvider({
     return () => setInsets(current => current.filter(other => other !== inset));
   }, []);
 
-  const bottomInset = Math.max(
-    safeAreaInsets.bottom,
-    ...insets.map(inset => inset.height),
-  );
+  const bottomInset =
+    Math.max(safeAreaInsets.bottom, ...insets.map(inset => inset.height)) +
+    Math.max(0, keyboardHeight - safeAreaInsets.bottom);
 
   return (
     <AddInsetContext value={addInset}>
@@ -67,6 +71,7 @@ export function SnackbarProvider({
       <Toast
         config={TOAST_CONFIG}
         position="bottom"
+        avoidKeyboard={false}
         bottomOffset={bottomInset + SPACING.md}
         visibilityTime={VISIBILITY_TIME_MS}
       />

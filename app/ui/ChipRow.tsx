@@ -13,6 +13,7 @@ export function ChipRow({children}: ChipRowProps): ReactElement {
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
       style={styles.scrollView}
       contentContainerStyle={styles.content}>
       {children}
