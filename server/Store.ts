@@ -78,7 +78,7 @@ export interface Store {
   ): Promise<void>;
   findUserId(tokenHash: string): Promise<string | undefined>;
   deleteSession(tokenHash: string): Promise<void>;
-  /** Deletes the user with their code, sessions and archives. */
+  /** Deletes the user with their code and sessions. Their archives are unreachable until cleanup deletes them. */
   deleteUser(userId: string): Promise<void>;
 
   findBackup(userId: string): Promise<Archive | undefined>;

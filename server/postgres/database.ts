@@ -5,8 +5,6 @@ import {ApiError} from '../ApiError';
 /** Covers waiting for a free pooled connection too, and is below the app's 15 s timeout. */
 export const CONNECTION_TIMEOUT_MS = 10_000;
 const QUERY_TIMEOUT_MS = 10_000;
-/** For statements that delete archives, which takes seconds per GiB. */
-export const DELETION_TIMEOUT_MS = 100_000;
 /** Releases the row locks of an instance that disappeared without closing its connections. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 const MAX_CONNECTION_COUNT = 10;

@@ -55,12 +55,13 @@ test('codes and tokens are stored as hashes', async () => {
   ]);
 });
 
-test('deleting an account leaves none of its rows', async () => {
+test('deleting an account leaves none of its rows after the next cleanup', async () => {
   await account.uploadWhole(Buffer.from('discarded'));
   await account.uploadWhole(Buffer.from('backup'));
   await account.uploadPart(ARCHIVE, 0, 5);
 
   await account.sendRequest('DELETE', '/account');
+  await deleteExpiredRows(database);
 
   const tableNames = [
     'users',
@@ -70,6 +71,17 @@ test('deleting an account leaves none of its rows', async () => {
     'archive_parts',
   ];
   expect(await Promise.all(tableNames.map(countRows))).toEqual([0, 0, 0, 0, 0]);
+});
+
+test('deleting an account does not wait for its parts to be deleted', async () => {
+  await account.uploadWhole(ARCHIVE);
+
+  const response = await database.runTransaction(async runQuery => {
+    await runQuery('LOCK TABLE archive_parts');
+    return account.sendRequest('DELETE', '/account');
+  });
+
+  expect(response.status).toBe(204);
 });
 
 describe('deleteExpiredRows', () => {

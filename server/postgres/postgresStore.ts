@@ -1,7 +1,7 @@
 import {ApiError} from '../ApiError';
 import type {RateLimitWindow, Store} from '../Store';
 import {createArchiveTransaction, findBackup, findPart} from './archiveQueries';
-import {DELETION_TIMEOUT_MS, type Database} from './database';
+import type {Database} from './database';
 
 export function createPostgresStore({
   runQuery,
@@ -88,7 +88,6 @@ export function createPostgresStore({
         `WITH account AS (DELETE FROM users WHERE id = $1 RETURNING email)
          DELETE FROM sign_in_codes WHERE email IN (SELECT email FROM account)`,
         [userId],
-        DELETION_TIMEOUT_MS,
       );
     },
 

@@ -30,7 +30,8 @@ CREATE TABLE rate_limits (
 
 CREATE TABLE archives (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  -- NULL marks the archive for deletion by cleanup, since deleting its parts takes seconds per GiB.
+  user_id uuid REFERENCES users ON DELETE SET NULL,
   status text NOT NULL CHECK (status IN ('upload', 'backup', 'discarded')),
   sha256 text NOT NULL,
   byte_count bigint NOT NULL,
