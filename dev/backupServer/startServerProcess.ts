@@ -19,17 +19,21 @@ export interface ServerProcess {
 export function startServerProcess(
   environment: Record<string, string | undefined>,
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/main.ts'], {
-    cwd: PROJECT_DIRECTORY,
-    env: {
-      ...process.env,
-      HOST: LOOPBACK_HOST,
-      PORT: '0',
-      MAIL_FROM: 'Farflung <backup@farflung.test>',
-      ...environment,
+  const child = spawn(
+    process.execPath,
+    ['--require', 'tsx/cjs', 'server/main.ts'],
+    {
+      cwd: PROJECT_DIRECTORY,
+      env: {
+        ...process.env,
+        HOST: LOOPBACK_HOST,
+        PORT: '0',
+        MAIL_FROM: 'Farflung <backup@farflung.test>',
+        ...environment,
+      },
+      stdio: ['ignore', 'pipe', 'pipe'],
     },
-    stdio: ['ignore', 'pipe', 'pipe'],
-  });
+  );
   const exitCodePromise = once(child, 'close').then(() => child.exitCode);
   let output = '';
   for (const stream of [child.stdout, child.stderr]) {
