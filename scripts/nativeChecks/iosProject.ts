@@ -22,6 +22,8 @@ const APP_DIRECTORY = 'ios/Farflung';
 const PRIVACY_MANIFEST_PATH = `${APP_DIRECTORY}/PrivacyInfo.xcprivacy`;
 
 const USAGE_DESCRIPTION_KEYS = [
+  // Never shown. react-native-image-picker links camera APIs, so App Store Connect requires it.
+  'NSCameraUsageDescription',
   'NSPhotoLibraryAddUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
