@@ -1,5 +1,6 @@
-import {writeFileSync} from 'node:fs';
+import {readdirSync, writeFileSync} from 'node:fs';
 
+import {Platform} from 'react-native';
 import {generatePDF} from 'react-native-html-to-pdf';
 
 import {
@@ -57,4 +58,21 @@ test('generatePdf rejects with DiskFullError when the file was not written', asy
   await expect(pdfGenerator.generatePdf(REQUEST)).rejects.toBeInstanceOf(
     DiskFullError,
   );
+});
+
+describe('HTML above the size of a data URL', () => {
+  const largeRequest = {...REQUEST, html: '旅'.repeat(5_300_000)};
+
+  test('is passed directly only on iOS', async () => {
+    await pdfGenerator.generatePdf(largeRequest);
+
+    const [{html}] = generatePDF.mock.lastCall;
+    expect(html === largeRequest.html).toBe(Platform.OS === 'ios');
+  });
+
+  test('leaves only the PDF in the cache directory', async () => {
+    await pdfGenerator.generatePdf(largeRequest);
+
+    expect(readdirSync(CachesDirectoryPath)).toEqual(['旅.pdf']);
+  });
 });

@@ -1,23 +1,47 @@
+import {Platform} from 'react-native';
 import {generatePDF} from 'react-native-html-to-pdf';
 
-import type {PdfGenerator} from '../platform/PdfGenerator';
+import type {PdfGenerator, PdfRequest} from '../platform/PdfGenerator';
 import {translateDiskFull} from './diskFull';
-import {moveToCache} from './fileSystem';
+import {fileSystem, moveToCache} from './fileSystem';
+import {type HtmlSource, writeHtmlLoader} from './htmlLoader';
+
+/**
+ * Android's WebView receives HTML as a base64 data URL and drops one above 20 MiB, which is
+ * about 15 MB of HTML. A UTF-16 code unit takes up to three bytes.
+ */
+const MAX_ANDROID_HTML_LENGTH = 5_000_000;
+
+async function printHtml(
+  source: HtmlSource,
+  {fileName, pageWidth, pageHeight}: PdfRequest,
+): Promise<string> {
+  // The library's own `fileName` gets random digits appended on Android, so the file is renamed instead.
+  const {filePath} = await translateDiskFull(
+    generatePDF({
+      ...source,
+      width: pageWidth,
+      height: pageHeight,
+      // The iOS defaults are a 10-point margin, beige paper and no CSS backgrounds.
+      padding: 0,
+      bgColor: '#FFFFFF',
+      shouldPrintBackgrounds: true,
+    }),
+  );
+  return moveToCache(filePath, `${fileName}.pdf`);
+}
 
 export const pdfGenerator: PdfGenerator = {
-  generatePdf: async ({html, fileName, pageWidth, pageHeight}) => {
-    // The library's own `fileName` gets random digits appended on Android, so the file is renamed instead.
-    const {filePath} = await translateDiskFull(
-      generatePDF({
-        html,
-        width: pageWidth,
-        height: pageHeight,
-        // The iOS defaults are a 10-point margin, beige paper and no CSS backgrounds.
-        padding: 0,
-        bgColor: '#FFFFFF',
-        shouldPrintBackgrounds: true,
-      }),
-    );
-    return moveToCache(filePath, `${fileName}.pdf`);
+  generatePdf: async request => {
+    const {html} = request;
+    if (Platform.OS !== 'android' || html.length <= MAX_ANDROID_HTML_LENGTH) {
+      return printHtml({html}, request);
+    }
+    const directory = `${fileSystem.cacheDirectory}/htmlLoader`;
+    try {
+      return await printHtml(await writeHtmlLoader(html, directory), request);
+    } finally {
+      await fileSystem.removePath(directory);
+    }
   },
 };
