@@ -2,7 +2,7 @@ import {CITY_IDS} from '../../dev/profiles/demoProfile';
 import {getPlaceRow, openCitiesTab} from '../harness/placeSteps';
 import type {Scenario} from './scenario';
 
-const LLANFAIRPWLL_ID = 2644111;
+const SAINT_MAXIMIN_ID = 2978100;
 const PETROPAVLOVSK_KAMCHATSKY_ID = 2122104;
 const KINGSTOWN_ID = 3577887;
 
@@ -46,7 +46,7 @@ export const scenarios: Scenario[] = [
     options: {
       data: {
         cities: {
-          [LLANFAIRPWLL_ID]: 'want',
+          [SAINT_MAXIMIN_ID]: 'want',
           [PETROPAVLOVSK_KAMCHATSKY_ID]: ['lived', 2004],
           [KINGSTOWN_ID]: 'been',
         },

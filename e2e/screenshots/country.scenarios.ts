@@ -40,8 +40,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'long-name',
     options: {data: {countries: {GS: 'want'}}},
-    prepare: app =>
-      openCountry(app, 'South Georgia and South Sandwich Islands'),
+    prepare: app => openCountry(app, 'South Georgia & South Sandwich Islands'),
   },
   {
     name: 'at-city',

@@ -1,4 +1,4 @@
-import {useRef, useState, type ReactElement} from 'react';
+import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -13,12 +13,14 @@ import {
 } from '../../ui/CardList';
 import {HERO_SCROLL_OFFSET} from '../../ui/DetailHero';
 import {DetailToolbar} from '../../ui/DetailToolbar';
+import {ErrorState} from '../../ui/ErrorState';
+import {LoadingState} from '../../ui/LoadingState';
 import {Screen} from '../../ui/Screen';
 import {usePlaceActions} from '../places/usePlaceActions';
 import {CountryHero} from './CountryHero';
 import {CountryOverview} from './CountryOverview';
 import {useCitySection} from './useCitySection';
-import type {CountryContent} from './useCountryContent';
+import {useCountryContent} from './useCountryContent';
 import {useRegionSection} from './useRegionSection';
 import {useSiteSection} from './useSiteSection';
 
@@ -27,33 +29,36 @@ const SELECTED_CITY_INDEX = 1;
 
 interface CountryDetailProps {
   country: Country;
-  content: CountryContent;
+  /** The city to scroll to and highlight. */
+  cityId: number | undefined;
 }
 
 export function CountryDetail({
   country,
-  content,
+  cityId,
 }: CountryDetailProps): ReactElement {
   const locale = useLocale();
   const {bottom} = useSafeAreaInsets();
   const listRef = useRef<CardListRef>(null);
   const [isScrolled, setIsScrolled] = useState(false);
+  const content = useCountryContent(country.iso2, cityId);
   const {actions, chooser} = usePlaceActions();
   const sections = [
     useCitySection(country, content, actions),
     useSiteSection(content),
     useRegionSection(country.iso2, actions),
-  ].filter(section => section.rows.length > 0);
+  ].filter(section => content.isLoaded && section.rows.length > 0);
 
-  function scrollToSelectedCity(): void {
-    if (content.selectedCity) {
+  const isCityListed = content.isLoaded && content.selectedCity !== undefined;
+  useEffect(() => {
+    if (isCityListed) {
       listRef.current?.scrollToIndex({
         index: SELECTED_CITY_INDEX,
         viewPosition: 0.7,
         animated: false,
       });
     }
-  }
+  }, [isCityListed]);
 
   return (
     <Screen isFullBleed>
@@ -65,7 +70,6 @@ export function CountryDetail({
         ref={listRef}
         sections={sections}
         bottomPadding={bottom + SNACKBAR_CLEARANCE}
-        onLoad={scrollToSelectedCity}
         onScroll={event =>
           setIsScrolled(event.nativeEvent.contentOffset.y > HERO_SCROLL_OFFSET)
         }
@@ -78,6 +82,13 @@ export function CountryDetail({
             />
             <CountryOverview country={country} />
           </View>
+        }
+        ListFooterComponent={
+          content.isError ? (
+            <ErrorState onRetry={content.refetch} />
+          ) : content.isLoaded ? null : (
+            <LoadingState />
+          )
         }
       />
       {chooser}

@@ -2,46 +2,31 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {ScreenProps} from '../../navigation/routes';
-import {useLocale} from '../../providers/LocaleProvider';
-import {getCountry, getCountryName} from '../../services/reference/countries';
+import {getCountry} from '../../services/reference/countries';
 import {EmptyState} from '../../ui/EmptyState';
-import {ErrorState} from '../../ui/ErrorState';
-import {LoadingState} from '../../ui/LoadingState';
 import {Screen} from '../../ui/Screen';
 import {ScreenHeader} from '../../ui/ScreenHeader';
 import {CountryDetail} from './CountryDetail';
-import {useCountryContent} from './useCountryContent';
 
 export function CountryDetailScreen({
   route,
 }: ScreenProps<'CountryDetail'>): ReactElement {
   const {t} = useTranslation();
-  const locale = useLocale();
   const {iso2, cityId} = route.params;
   const country = getCountry(iso2);
-  const {content, isError, refetch} = useCountryContent(iso2, cityId);
 
-  if (country && content) {
-    return <CountryDetail country={country} content={content} />;
+  if (country) {
+    return <CountryDetail country={country} cityId={cityId} />;
   }
-
-  function renderFallback(): ReactElement {
-    if (!country) {
-      return (
-        <EmptyState
-          icon="map-marker-question-outline"
-          title={t('country.unknownTitle')}
-          message={t('country.unknownMessage')}
-        />
-      );
-    }
-    return isError ? <ErrorState onRetry={refetch} /> : <LoadingState />;
-  }
-
+  // A restored trip can name a code that this build's reference data lacks.
   return (
     <Screen>
-      <ScreenHeader title={getCountryName(iso2, locale)} />
-      {renderFallback()}
+      <ScreenHeader title={iso2} />
+      <EmptyState
+        icon="map-marker-question-outline"
+        title={t('country.unknownTitle')}
+        message={t('country.unknownMessage')}
+      />
     </Screen>
   );
 }

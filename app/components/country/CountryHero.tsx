@@ -8,7 +8,7 @@ import {DetailHero, HERO_EDGE_HEIGHT} from '../../ui/DetailHero';
 import {StaticMap} from '../map/StaticMap';
 import {useMark} from '../marks/useMarks';
 
-const UNMARKED_TINT_OPACITY = 0.35;
+const UNMARKED_TINT_OPACITY = 0.45;
 
 interface CountryHeroProps {
   iso2: string;

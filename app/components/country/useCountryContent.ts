@@ -17,11 +17,8 @@ export interface CountryContent {
   selectedCity: City | undefined;
   sites: readonly UnescoSite[];
   visits: readonly UnescoVisit[];
-}
-
-interface CountryContentResult {
-  /** Undefined until every part has loaded. */
-  content: CountryContent | undefined;
+  /** Until this is true, the lists may be incomplete. */
+  isLoaded: boolean;
   isError: boolean;
   refetch: () => void;
 }
@@ -29,7 +26,7 @@ interface CountryContentResult {
 export function useCountryContent(
   iso2: string,
   cityId: number | undefined,
-): CountryContentResult {
+): CountryContent {
   const locale = useLocale();
   const {referenceDatabase} = useDatabases();
   const queries = [
@@ -44,28 +41,28 @@ export function useCountryContent(
   const [
     {data: listedCities},
     {data: selectedCities},
-    {data: sites},
-    {data: visits},
+    {data: sites = []},
+    {data: visits = []},
   ] = queries;
 
   const cities = useMemo(
-    () =>
-      listedCities &&
-      selectedCities && [
-        ...selectedCities,
-        ...sortCitiesByName(
-          listedCities.filter(
-            city => city.countryIso2 === iso2 && city.id !== cityId,
-          ),
+    () => [
+      ...(selectedCities ?? []),
+      ...sortCitiesByName(
+        (listedCities ?? []).filter(
+          city => city.countryIso2 === iso2 && city.id !== cityId,
         ),
-      ],
+      ),
+    ],
     [cityId, iso2, listedCities, selectedCities],
   );
 
   return {
-    content: cities &&
-      sites &&
-      visits && {cities, selectedCity: selectedCities?.at(0), sites, visits},
+    cities,
+    selectedCity: selectedCities?.at(0),
+    sites,
+    visits,
+    isLoaded: queries.every(query => query.data !== undefined),
     isError: queries.some(query => query.isError),
     refetch: () => queries.forEach(query => query.refetch()),
   };

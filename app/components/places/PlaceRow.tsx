@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 
 import {isVisited} from '../../domain/marks';
+import {mixColors} from '../../styles/colorMath';
 import {createThemedStyles} from '../../styles/createThemedStyles';
 import {SPACING} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
@@ -100,7 +101,9 @@ export function PlaceRow({
 
 const useStyles = createThemedStyles(colors => ({
   row: {flexDirection: 'row'},
-  selected: {borderStartWidth: 4, borderStartColor: colors.accent},
+  selected: {
+    backgroundColor: mixColors(colors.accentSoft, colors.surface, 0.55),
+  },
   button: {
     flex: 1,
     minHeight: 58,

@@ -21,7 +21,7 @@ export function SearchScreen(): ReactElement {
   }
 
   function renderContent(): ReactElement {
-    if (isSearchBlank(query, citySearch.data)) {
+    if (isSearchBlank(query, items.indexes && citySearch.data)) {
       return <RecentSearches onSelect={setQuery} />;
     }
     if (citySearch.isError || items.isError) {
