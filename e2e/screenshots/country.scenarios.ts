@@ -13,7 +13,7 @@ const SITE_VISITS = {
 };
 
 async function scrollDown(app: AppSession, distance: number): Promise<void> {
-  await app.page.getByText(app.t('country.population')).waitFor();
+  await app.page.getByLabel(app.t('cities.add')).waitFor();
   await app.page.mouse.move(160, 400);
   await app.page.mouse.wheel(0, distance);
 }
@@ -98,6 +98,8 @@ export const scenarios: Scenario[] = [
       await neighbour.waitFor();
       await app.setSwitches(switches);
       await app.tap(neighbour);
+      await app.page.mouse.move(160, 400);
+      await app.page.mouse.wheel(0, 400);
     },
   })),
 ];
