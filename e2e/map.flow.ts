@@ -91,3 +91,15 @@ test('a long press opens the country', async () => {
     'Spain',
   );
 });
+
+test('a tap on the undimmed map closes the status sheet', async () => {
+  const app = await openApp(IN_FRANCE);
+  const aboutButton = app.page.getByRole('button', {name: 'About France'});
+  await app.tap(await getLabelPosition(app, 'France'));
+  await aboutButton.tap({trial: true});
+
+  await app.tap({x: 40, y: 330});
+
+  await app.page.getByRole('button', {name: 'Zoom in'}).waitFor();
+  await aboutButton.waitFor({state: 'detached'});
+});

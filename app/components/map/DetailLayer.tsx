@@ -14,6 +14,7 @@ import {MapLabels} from './MapLabels';
 import {getMapPalette, STROKE_WIDTHS} from './mapPalette';
 import {buildCoarseScene, buildDetailScene} from './mapScenes';
 import {MapShape} from './MapShape';
+import {SouthernFade} from './SouthernFade';
 import type {MapContent} from './useMapContent';
 
 interface DetailLayerProps {
@@ -112,6 +113,7 @@ export function DetailLayer({
             strokeWidth={STROKE_WIDTHS.selection}
           />
         )}
+        <SouthernFade viewport={viewport} oceanColor={colors.ocean} />
         <CityDots
           dots={cityDots.want}
           fill={colors.surface}

@@ -123,11 +123,13 @@ export function InteractiveMap({
         </View>
       </GestureDetector>
       <View style={styles.controls}>
-        <MapButtons
-          onZoom={zoomAtCenter}
-          onShowWorld={() => moveCamera(getWorldCamera(size))}
-          onOpenChecklist={openChecklist}
-        />
+        {selectedPlace === null && (
+          <MapButtons
+            onZoom={zoomAtCenter}
+            onShowWorld={() => moveCamera(getWorldCamera(size))}
+            onOpenChecklist={openChecklist}
+          />
+        )}
         {footer}
       </View>
       {selectedPlace && (

@@ -72,6 +72,30 @@ describe('marking', () => {
     await waitFor(() => expect(getFill('FR')).toBe(LAND_COLOR));
   });
 
+  test('Undo of a cleared mark restores its first-visited year', async () => {
+    const {user, tapMap} = await renderMap('FR', {
+      data: {countries: {FR: ['been', 2014]}},
+    });
+    await tapMap(FRANCE);
+    await user.press(getButton('Clear'));
+    await screen.findByText('Add year');
+
+    await user.press(await screen.findByRole('button', {name: 'Undo'}));
+
+    expect(await screen.findByText('2014')).toBeOnTheScreen();
+  });
+
+  test('a failed write shows an error and leaves the map unchanged', async () => {
+    const {user, services, tapMap} = await renderMap('FR');
+    await tapMap(FRANCE);
+    services.switches.databaseFailure = 'write';
+
+    await user.press(getButton('Been'));
+
+    expect(await screen.findByText(/That couldn.t be saved/)).toBeOnTheScreen();
+    expect(getFill('FR')).toBe(LAND_COLOR);
+  });
+
   test('a mark is on the map after a restart', async () => {
     const {user, tapMap, restart} = await renderMap('FR');
     await tapMap(FRANCE);
@@ -114,6 +138,19 @@ describe('regions', () => {
     ).toBeOnTheScreen();
     expect(getFill('JP-20')).toBe(BEEN_COLOR);
     expect(screen.getByText('0 / 195 · 0.0%')).toBeOnTheScreen();
+  });
+
+  test('after a region is marked, "Mark Japan too" marks its country', async () => {
+    const {user, pinchMap, tapMap} = await renderMap('JP');
+    await pinchMap(NAGANO, 5);
+    await tapMap(NAGANO);
+    await user.press(getButton('Been'));
+
+    await user.press(
+      await screen.findByRole('button', {name: 'Mark Japan too'}),
+    );
+
+    expect(await screen.findByText('1 / 195 · 0.5%')).toBeOnTheScreen();
   });
 
   test('a marked country is a light tint under its regions', async () => {

@@ -7,6 +7,7 @@ import {getMapPalette} from './mapPalette';
 import {buildCoarseScene, WORLD_LAYER_VIEWPORT} from './mapScenes';
 import {MapShape} from './MapShape';
 import type {MapStatuses} from './mapStatuses';
+import {SouthernFade} from './SouthernFade';
 
 interface WorldLayerProps {
   statuses: MapStatuses;
@@ -17,7 +18,8 @@ const BORDER_WIDTH = 0.2;
 
 /** The coarse whole world, which shows where a gesture has moved past the edge of the detail layer. */
 export function WorldLayer({statuses}: WorldLayerProps): ReactElement {
-  const palette = getMapPalette(useTheme().colors);
+  const {colors} = useTheme();
+  const palette = getMapPalette(colors);
   const {viewport, countries} = useMemo(
     () => buildCoarseScene(WORLD_LAYER_VIEWPORT),
     [],
@@ -41,6 +43,7 @@ export function WorldLayer({statuses}: WorldLayerProps): ReactElement {
           />
         );
       })}
+      <SouthernFade viewport={viewport} oceanColor={colors.ocean} />
     </Svg>
   );
 }

@@ -12,6 +12,8 @@ const OPENING_RESOLUTION = 530;
 const CENTER_OFFSET = 40;
 
 const CENTRAL_EUROPE = projectCoordinates({lat: 46, lon: 12});
+/** South of the equator, which lifts the world clear of the map's buttons. */
+const WORLD_VIEW_CENTER = projectCoordinates({lat: -25, lon: 0});
 
 function createCenteredCamera(
   {x, y}: Point,
@@ -33,5 +35,9 @@ export function getMapCenter({width, height}: Size): Point {
 }
 
 export function getWorldCamera(size: Size): Camera {
-  return createCenteredCamera({x: 0, y: 0}, WORLD_WIDTH / size.width, size);
+  return createCenteredCamera(
+    WORLD_VIEW_CENTER,
+    WORLD_WIDTH / size.width,
+    size,
+  );
 }
