@@ -69,10 +69,9 @@ function readSplitCountry(
   tokens: readonly NameToken[],
   {gazetteer}: MatchScope,
 ): Reading | null {
-  const isCountry = ({text}: NameToken): boolean =>
-    findCountryIso2s(text, gazetteer).length > 0;
+  const isCode = ({text}: NameToken): boolean => gazetteer.findCountryByCode(text) !== undefined;
   // Joined, "IN, DE" would spell India in French.
-  if (tokens.slice(0, 2).every(isCountry)) {
+  if (tokens.slice(0, 2).every(isCode)) {
     return null;
   }
   for (let tokenCount = tokens.length; tokenCount > 1; tokenCount--) {

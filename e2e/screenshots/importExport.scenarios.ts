@@ -1,0 +1,116 @@
+import {createPolarstepsArchive, createZipFile} from '../../dev/testing/importSamples';
+import {createSolidImage} from '../../dev/testing/nodeImages';
+import type {AppSession} from '../harness/openApp';
+import type {Scenario} from './scenario';
+
+const LIST = `Italy, Spain, Morocco
+🇧🇷 Brasil
+Canada; Australia; India
+Hanoi
+Austin, TX
+Valencia
+Springfield
+Atlantis`;
+
+const MARKS_CSV = `Our travels
+Country,City,Status,Year,Cost
+Japan,Kyoto,been,2019,
+Iceland,Reykjavik,lived,2021,
+Chile,,want,,
+Qatar,,Layover,,
+Mordor,,been,,`;
+
+const TRIPS_CSV = `Trip,Start,End,Countries,Cities
+Baltic capitals,03/08/2024,11/08/2024,"Estonia, Latvia","Tallinn, Riga"
+Vienna weekend,05/10/2024,06/10/2024,Austria,Vienna`;
+
+/** The Map offers Import while nothing is marked, and the Trips tab while it is empty. */
+async function openImport({page, tap}: AppSession): Promise<void> {
+  await tap(page.getByRole('tab', {name: 'Trips'}));
+  await tap(page.getByRole('button', {name: 'Import from a file'}));
+}
+
+async function previewText(app: AppSession, text: string): Promise<void> {
+  await openImport(app);
+  await app.page.getByRole('textbox', {name: 'Paste a list'}).fill(text);
+  await app.tap(app.page.getByRole('button', {name: 'Preview import'}));
+}
+
+async function previewList(app: AppSession): Promise<void> {
+  await previewText(app, LIST);
+  await app.page.getByText('Your map after this import').waitFor();
+}
+
+async function previewFile(app: AppSession, content: Buffer | string, expectedText: string): Promise<void> {
+  await openImport(app);
+  await app.pickFiles(app.page.getByRole('button', {name: 'Spreadsheet'}), [
+    {name: 'travels', mimeType: 'application/octet-stream', buffer: Buffer.from(content)},
+  ]);
+  await app.page.getByText(expectedText).first().waitFor();
+}
+
+async function scrollDown({page}: AppSession, distance: number): Promise<void> {
+  await page.mouse.move(150, 400);
+  await page.mouse.wheel(0, distance);
+}
+
+export const scenarios: Scenario[] = [
+  {name: 'input', prepare: openImport},
+  {
+    name: 'progress',
+    async prepare(app) {
+      await previewFile(app, TRIPS_CSV, 'Day first');
+      await app.setSwitches({isDatabasePaused: true});
+      await app.tap(app.page.getByText('Day first'));
+    },
+  },
+  {name: 'preview', prepare: previewList},
+  {
+    name: 'preview-rows',
+    options: {data: {countries: {JP: 'been', CL: 'lived', IS: 'want'}}},
+    async prepare(app) {
+      await previewFile(app, MARKS_CSV, 'Your choice');
+      await scrollDown(app, 2000);
+    },
+  },
+  {
+    name: 'place-question',
+    async prepare(app) {
+      await previewList(app);
+      await app.tap(app.page.getByRole('button', {name: 'Valencia'}));
+      await app.page.getByText('Population').first().waitFor();
+    },
+  },
+  {
+    name: 'status-question',
+    async prepare(app) {
+      await previewFile(app, MARKS_CSV, 'Your choice');
+      await app.tap(app.page.getByRole('button', {name: 'Layover'}));
+      await app.page.getByText('Leave it out').waitFor();
+    },
+  },
+  {name: 'date-order', prepare: app => previewFile(app, TRIPS_CSV, 'Day first')},
+  {
+    name: 'polarsteps',
+    async prepare(app) {
+      const photo = await createSolidImage({width: 40, height: 30});
+      await previewFile(app, createPolarstepsArchive(Array(14).fill(photo)), 'Portugal by train');
+    },
+  },
+  {
+    name: 'nothing-new',
+    options: {data: {countries: {IT: 'been', ES: 'lived'}}},
+    prepare: app => previewFile(app, 'Italy\nSpain', 'Nothing new to add'),
+  },
+  {
+    name: 'result',
+    async prepare(app) {
+      await previewList(app);
+      await app.tap(app.page.getByRole('button', {name: 'Add to my map'}));
+      await app.page.getByText('Your travels are in').waitFor();
+    },
+  },
+  {name: 'not-utf8', prepare: app => previewFile(app, Buffer.from('Curaçao', 'latin1'), 'as UTF-8')},
+  {name: 'too-many-rows', prepare: app => previewFile(app, 'Peru\n'.repeat(50_001), 'too many rows')},
+  {name: 'spreadsheet-file', prepare: app => previewFile(app, createZipFile({'xl/workbook.xml': ''}), 'as CSV')},
+];
