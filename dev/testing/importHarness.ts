@@ -1,14 +1,30 @@
 import type {Place} from '../../app/domain/import/gazetteer';
-import {DEFAULT_CHOICES, type ImportChoices} from '../../app/domain/import/importChoices';
+import {
+  DEFAULT_CHOICES,
+  type ImportChoices,
+} from '../../app/domain/import/importChoices';
 import type {ImportSource} from '../../app/domain/import/importSource';
 import {planImport, type ImportPlan} from '../../app/domain/import/planImport';
 import type {ResolvedImport} from '../../app/domain/import/resolveSource';
-import {applyImport, readSavedData, type ImportResult} from '../../app/services/importExport/applyImport';
-import type {ImportContext, ImportControl} from '../../app/services/importExport/ImportContext';
+import {
+  applyImport,
+  readSavedData,
+  type ImportResult,
+} from '../../app/services/importExport/applyImport';
+import type {
+  ImportContext,
+  ImportControl,
+} from '../../app/services/importExport/ImportContext';
 import {matchSource} from '../../app/services/importExport/matchSource';
 import {readImportFile} from '../../app/services/importExport/readImportFile';
-import {createReferenceDatabase, openUserDatabase} from '../../app/services/storage/openDatabases';
-import {createSeededServices, type SeededServicesOptions} from './createSeededServices';
+import {
+  createReferenceDatabase,
+  openUserDatabase,
+} from '../../app/services/storage/openDatabases';
+import {
+  createSeededServices,
+  type SeededServicesOptions,
+} from './createSeededServices';
 import type {TestServices} from './createTestServices';
 
 type FileContent = string | Uint8Array;
@@ -16,8 +32,14 @@ type FileContent = string | Uint8Array;
 export interface ImportHarness {
   context: ImportContext & TestServices;
   readSource(content: FileContent): Promise<ImportSource>;
-  previewFile(content: FileContent, choices?: Partial<ImportChoices>): Promise<{resolvedImport: ResolvedImport; plan: ImportPlan}>;
-  importFile(content: FileContent, choices?: Partial<ImportChoices>): Promise<ImportResult>;
+  previewFile(
+    content: FileContent,
+    choices?: Partial<ImportChoices>,
+  ): Promise<{resolvedImport: ResolvedImport; plan: ImportPlan}>;
+  importFile(
+    content: FileContent,
+    choices?: Partial<ImportChoices>,
+  ): Promise<ImportResult>;
 }
 
 export function createImportControl(): ImportControl {
@@ -30,7 +52,9 @@ export function describePlace({refId, city}: Place): string {
 }
 
 /** Runs the import services on a picked file, with real SQLite and the real reference data. */
-export async function createImportHarness(options?: SeededServicesOptions): Promise<ImportHarness> {
+export async function createImportHarness(
+  options?: SeededServicesOptions,
+): Promise<ImportHarness> {
   const services = await createSeededServices(options);
   const context = {
     ...services,
@@ -45,7 +69,12 @@ export async function createImportHarness(options?: SeededServicesOptions): Prom
   }
 
   async function resolveFile(content: FileContent): Promise<ResolvedImport> {
-    return matchSource(context.referenceDatabase, await readSource(content), 'en', createImportControl());
+    return matchSource(
+      context.referenceDatabase,
+      await readSource(content),
+      'en',
+      createImportControl(),
+    );
   }
 
   return {
@@ -54,10 +83,22 @@ export async function createImportHarness(options?: SeededServicesOptions): Prom
     async previewFile(content, choices) {
       const resolvedImport = await resolveFile(content);
       const savedData = await readSavedData(context.userDatabase);
-      return {resolvedImport, plan: planImport(resolvedImport, {...DEFAULT_CHOICES, ...choices}, savedData)};
+      return {
+        resolvedImport,
+        plan: planImport(
+          resolvedImport,
+          {...DEFAULT_CHOICES, ...choices},
+          savedData,
+        ),
+      };
     },
     async importFile(content, choices) {
-      return applyImport(context, await resolveFile(content), {...DEFAULT_CHOICES, ...choices}, createImportControl());
+      return applyImport(
+        context,
+        await resolveFile(content),
+        {...DEFAULT_CHOICES, ...choices},
+        createImportControl(),
+      );
     },
   };
 }

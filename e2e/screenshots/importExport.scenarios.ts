@@ -1,4 +1,7 @@
-import {createPolarstepsArchive, createZipFile} from '../../dev/testing/importSamples';
+import {
+  createPolarstepsArchive,
+  createZipFile,
+} from '../../dev/testing/importSamples';
 import {createSolidImage} from '../../dev/testing/nodeImages';
 import type {AppSession} from '../harness/openApp';
 import type {Scenario} from './scenario';
@@ -10,7 +13,7 @@ Hanoi
 Austin, TX
 Valencia
 Springfield
-Atlantis`;
+Mordor`;
 
 const MARKS_CSV = `Our travels
 Country,City,Status,Year,Cost
@@ -24,7 +27,6 @@ const TRIPS_CSV = `Trip,Start,End,Countries,Cities
 Baltic capitals,03/08/2024,11/08/2024,"Estonia, Latvia","Tallinn, Riga"
 Vienna weekend,05/10/2024,06/10/2024,Austria,Vienna`;
 
-/** The Map offers Import while nothing is marked, and the Trips tab while it is empty. */
 async function openImport({page, tap}: AppSession): Promise<void> {
   await tap(page.getByRole('tab', {name: 'Trips'}));
   await tap(page.getByRole('button', {name: 'Import from a file'}));
@@ -41,10 +43,18 @@ async function previewList(app: AppSession): Promise<void> {
   await app.page.getByText('Your map after this import').waitFor();
 }
 
-async function previewFile(app: AppSession, content: Buffer | string, expectedText: string): Promise<void> {
+async function previewFile(
+  app: AppSession,
+  content: Buffer | string,
+  expectedText: string,
+): Promise<void> {
   await openImport(app);
   await app.pickFiles(app.page.getByRole('button', {name: 'Spreadsheet'}), [
-    {name: 'travels', mimeType: 'application/octet-stream', buffer: Buffer.from(content)},
+    {
+      name: 'travels',
+      mimeType: 'application/octet-stream',
+      buffer: Buffer.from(content),
+    },
   ]);
   await app.page.getByText(expectedText).first().waitFor();
 }
@@ -78,7 +88,7 @@ export const scenarios: Scenario[] = [
     async prepare(app) {
       await previewList(app);
       await app.tap(app.page.getByRole('button', {name: 'Valencia'}));
-      await app.page.getByText('Population').first().waitFor();
+      await app.page.getByText('people').first().waitFor();
     },
   },
   {
@@ -89,12 +99,19 @@ export const scenarios: Scenario[] = [
       await app.page.getByText('Leave it out').waitFor();
     },
   },
-  {name: 'date-order', prepare: app => previewFile(app, TRIPS_CSV, 'Day first')},
+  {
+    name: 'date-order',
+    prepare: app => previewFile(app, TRIPS_CSV, 'Day first'),
+  },
   {
     name: 'polarsteps',
     async prepare(app) {
       const photo = await createSolidImage({width: 40, height: 30});
-      await previewFile(app, createPolarstepsArchive(Array(14).fill(photo)), 'Portugal by train');
+      await previewFile(
+        app,
+        createPolarstepsArchive(Array(14).fill(photo)),
+        'Portugal by train',
+      );
     },
   },
   {
@@ -110,7 +127,18 @@ export const scenarios: Scenario[] = [
       await app.page.getByText('Your travels are in').waitFor();
     },
   },
-  {name: 'not-utf8', prepare: app => previewFile(app, Buffer.from('Curaçao', 'latin1'), 'as UTF-8')},
-  {name: 'too-many-rows', prepare: app => previewFile(app, 'Peru\n'.repeat(50_001), 'too many rows')},
-  {name: 'spreadsheet-file', prepare: app => previewFile(app, createZipFile({'xl/workbook.xml': ''}), 'as CSV')},
+  {
+    name: 'not-utf8',
+    prepare: app =>
+      previewFile(app, Buffer.from('Curaçao', 'latin1'), 'as UTF-8'),
+  },
+  {
+    name: 'too-many-rows',
+    prepare: app => previewFile(app, 'Peru\n'.repeat(50_001), 'too many rows'),
+  },
+  {
+    name: 'spreadsheet-file',
+    prepare: app =>
+      previewFile(app, createZipFile({'xl/workbook.xml': ''}), 'as CSV'),
+  },
 ];

@@ -18,24 +18,40 @@ test.each([
   ['Export trips as CSV', 'Andes,2022-08-01,2022-08-20,,Peru,,country,PE'],
 ])('%s shares a CSV file', async (name, expectedRow) => {
   const app = await renderApp({
-    data: {trips: [{name: 'Andes', startDate: '2022-08-01', endDate: '2022-08-20', countryIso2s: ['PE']}]},
+    data: {
+      trips: [
+        {
+          name: 'Andes',
+          startDate: '2022-08-01',
+          endDate: '2022-08-20',
+          countryIso2s: ['PE'],
+        },
+      ],
+    },
   });
   const {sharedFiles} = app.services.shareSheet;
 
   await pressSettingsRow(app, name);
 
-  await waitFor(() => expect(sharedFiles).toMatchObject([{mimeType: 'text/csv'}]));
+  await waitFor(() =>
+    expect(sharedFiles).toMatchObject([{mimeType: 'text/csv'}]),
+  );
   expect(String(sharedFiles[0].content)).toContain(expectedRow);
 });
 
 test('exporting without trips says that there are none', async () => {
   await pressSettingsRow(await renderApp(), 'Export trips as CSV');
 
-  expect(await screen.findByText("You haven't added any trips yet.")).toBeOnTheScreen();
+  expect(
+    await screen.findByText("You haven't added any trips yet."),
+  ).toBeOnTheScreen();
 });
 
 test('a failed export is shown', async () => {
-  const app = await renderApp({data: {countries: {PE: 'been'}}, switches: {isDiskFull: true}});
+  const app = await renderApp({
+    data: {countries: {PE: 'been'}},
+    switches: {isDiskFull: true},
+  });
 
   await pressSettingsRow(app, 'Export marks as CSV');
 

@@ -6,7 +6,8 @@ import {getTrips} from '../../services/storage/tripRepository';
 
 async function openImport(options) {
   const app = await renderApp(options);
-  const pressButton = async name => app.user.press(await screen.findByRole('button', {name}));
+  const pressButton = async name =>
+    app.user.press(await screen.findByRole('button', {name}));
   await app.user.press(await screen.findByRole('tab', {name: 'Trips'}));
   await pressButton('Import from a file');
 
@@ -19,7 +20,10 @@ async function openImport(options) {
       await screen.findByText('Your map after this import');
     },
     async chooseFile(content) {
-      app.services.documentPicker.nextDocument = {name: 'travels.csv', content: Buffer.from(content)};
+      app.services.documentPicker.nextDocument = {
+        name: 'travels.csv',
+        content: Buffer.from(content),
+      };
       await pressButton(/Spreadsheet/);
     },
     async applyImport() {
@@ -27,7 +31,9 @@ async function openImport(options) {
       await screen.findByText('Your travels are in');
     },
     async getMarks() {
-      return (await getAllMarks(app.database)).map(mark => `${mark.refId} ${mark.status}`);
+      return (await getAllMarks(app.database)).map(
+        mark => `${mark.refId} ${mark.status}`,
+      );
     },
   };
 }
@@ -80,11 +86,14 @@ test('a list takes the chosen status', async () => {
 });
 
 test('the user picks among the candidates of an ambiguous name', async () => {
-  const {user, pressButton, previewText, applyImport, getMarks} = await openImport();
+  const {user, pressButton, previewText, applyImport, getMarks} =
+    await openImport();
   await previewText('Georgia, USA');
 
   await pressButton(/Georgia/);
-  await user.press(await screen.findByRole('radio', {name: /Region · United States/}));
+  await user.press(
+    await screen.findByRole('radio', {name: /Region · United States/}),
+  );
   await applyImport();
 
   expect(await getMarks()).toEqual(['US been', 'US-GA been']);
@@ -100,7 +109,8 @@ test('Use top matches answers every place question', async () => {
 });
 
 test('the user says what an unknown status means', async () => {
-  const {user, pressButton, previewText, applyImport, getMarks} = await openImport();
+  const {user, pressButton, previewText, applyImport, getMarks} =
+    await openImport();
   await previewText('Country,Status\nQatar,Dream');
 
   await pressButton(/Dream/);
@@ -167,10 +177,13 @@ test.each([
   ['is not UTF-8', Buffer.from('Curaçao', 'latin1'), /CSV UTF-8/],
   ['has too many rows', 'Peru\n'.repeat(50_001), /up to 50,000 rows/],
   ['is too large', Buffer.alloc(10 * 1024 ** 2 + 1, 'a'), /up to 10 MB/],
-])('a file that %s gets its own message', async (_, content, expectedMessage) => {
-  const {chooseFile} = await openImport();
+])(
+  'a file that %s gets its own message',
+  async (_, content, expectedMessage) => {
+    const {chooseFile} = await openImport();
 
-  await chooseFile(content);
+    await chooseFile(content);
 
-  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
-});
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  },
+);

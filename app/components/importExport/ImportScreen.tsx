@@ -37,6 +37,7 @@ export function ImportScreen(): ReactElement {
             text={text}
             onChangeText={setText}
             onPreview={() => previewText(text)}
+            isPickingFile={step.isPickingFile ?? false}
             onChooseFile={previewFile}
           />
         );

@@ -1,4 +1,4 @@
-import {useMemo, type ReactElement} from 'react';
+import {memo, useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -9,13 +9,14 @@ import {getCountries} from '../../services/reference/countries';
 import {RADIUS, SPACING} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
 import {Card} from '../../ui/Card';
-import type {MapFrame} from '../map/mapFrame';
+
 import {StaticMap} from '../map/StaticMap';
 import {ProgressFigure} from '../marks/ProgressFigure';
 import {useMarks} from '../marks/useMarks';
 import {joinDetails} from './placeLabels';
 
-const WORLD_FRAME: MapFrame = {kind: 'world'};
+/** More dots than this would cover the countries. */
+const MAX_CITY_DOT_COUNT = 100;
 
 interface ImportSummaryProps {
   changes: ImportPlan;
@@ -23,71 +24,82 @@ interface ImportSummaryProps {
 }
 
 /** The user's map and count with `changes` applied, and the number of changes of each kind. */
-export function ImportSummary({
-  changes,
-  caption,
-}: ImportSummaryProps): ReactElement {
-  const {t} = useTranslation();
-  const savedMarks = useMarks('country');
-  const countryMarks = useMemo(() => {
-    const marks = new Map(savedMarks);
-    for (const {key, place, value} of changes.marks) {
-      if (place.kind === 'country') {
-        marks.set(place.refId, {
-          id: key,
-          kind: 'country',
-          refId: place.refId,
-          updatedAt: '',
-          ...value,
-        });
+export const ImportSummary = memo(
+  ({changes, caption}: ImportSummaryProps): ReactElement => {
+    const {t} = useTranslation();
+    const savedMarks = useMarks('country');
+    const countryMarks = useMemo(() => {
+      const marks = new Map(savedMarks);
+      for (const {key, place, value} of changes.marks) {
+        if (place.kind === 'country') {
+          marks.set(place.refId, {
+            id: key,
+            kind: 'country',
+            refId: place.refId,
+            updatedAt: '',
+            ...value,
+          });
+        }
       }
-    }
-    return marks;
-  }, [savedMarks, changes]);
-  const {visitedCount, percentage} = computeWorldProgress(
-    getCountries(),
-    countryMarks,
-  );
+      return marks;
+    }, [savedMarks, changes]);
+    const {visitedCount, percentage} = computeWorldProgress(
+      getCountries(),
+      countryMarks,
+    );
 
-  const counts = [
-    ...MARK_KINDS.map(
-      kind =>
-        [
-          kind,
-          changes.marks.filter(({place}) => place.kind === kind).length,
-        ] as const,
-    ),
-    ['trip', changes.trips.length],
-    [
-      'photo',
-      changes.trips.reduce((count, trip) => count + trip.photoCount, 0),
-    ],
-  ] as const;
-  const countsText = joinDetails(
-    counts.map(
-      ([name, count]) => count > 0 && t(`importExport.counts.${name}`, {count}),
-    ),
-  );
+    const places = [
+      ...changes.marks.map(mark => mark.place),
+      ...changes.trips.flatMap(trip => trip.addedPlaces),
+    ];
+    const countryIso2s = [...new Set(places.map(place => place.countryIso2))];
+    const cities = places.flatMap(place => place.city ?? []);
 
-  return (
-    <Card>
-      <View style={styles.map}>
-        <StaticMap frame={WORLD_FRAME} countryStatuses={countryMarks} />
-      </View>
-      <View accessible style={styles.texts}>
-        {Boolean(caption) && (
-          <AppText variant="caption" color="textMuted">
-            {caption}
+    const counts = [
+      ...MARK_KINDS.map(
+        kind =>
+          [
+            kind,
+            changes.marks.filter(({place}) => place.kind === kind).length,
+          ] as const,
+      ),
+      ['trip', changes.trips.length],
+      [
+        'photo',
+        changes.trips.reduce((count, trip) => count + trip.photoCount, 0),
+      ],
+    ] as const;
+    const countsText = joinDetails(
+      counts.map(
+        ([name, count]) =>
+          count > 0 && t(`importExport.counts.${name}`, {count}),
+      ),
+    );
+
+    return (
+      <Card>
+        <View style={styles.map}>
+          <StaticMap
+            frame={{kind: 'places', countryIso2s}}
+            countryStatuses={countryMarks}
+            cities={cities.length <= MAX_CITY_DOT_COUNT ? cities : undefined}
+          />
+        </View>
+        <View accessible style={styles.texts}>
+          {Boolean(caption) && (
+            <AppText variant="caption" color="textMuted">
+              {caption}
+            </AppText>
+          )}
+          <ProgressFigure visitedCount={visitedCount} percentage={percentage} />
+          <AppText variant="bodyStrong">
+            {countsText || t('importExport.preview.nothingNew')}
           </AppText>
-        )}
-        <ProgressFigure visitedCount={visitedCount} percentage={percentage} />
-        <AppText variant="bodyStrong">
-          {countsText || t('importExport.preview.nothingNew')}
-        </AppText>
-      </View>
-    </Card>
-  );
-}
+        </View>
+      </Card>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   map: {

@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
+import {useTheme} from '../../providers/ThemeProvider';
 import {SPACING} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
 import {Button} from '../../ui/Button';
@@ -24,6 +25,7 @@ interface InputStepProps {
   text: string;
   onChangeText: (text: string) => void;
   onPreview: () => void;
+  isPickingFile: boolean;
   onChooseFile: () => void;
 }
 
@@ -31,9 +33,11 @@ export function InputStep({
   text,
   onChangeText,
   onPreview,
+  isPickingFile,
   onChooseFile,
 }: InputStepProps): ReactElement {
   const {t} = useTranslation();
+  const {colors} = useTheme();
   return (
     <>
       <ScreenScrollView>
@@ -52,7 +56,17 @@ export function InputStep({
           autoCorrect={false}
           style={styles.input}
         />
-        <SectionHeader title={t('importExport.input.fileHeading')} />
+        <SectionHeader
+          title={t('importExport.input.fileHeading')}
+          trailing={
+            isPickingFile && (
+              <ActivityIndicator
+                aria-label={t('common.loading')}
+                color={colors.accent}
+              />
+            )
+          }
+        />
         <RowGroup>
           {FILE_SOURCES.map(({name, icon}) => (
             <ListRow
@@ -61,6 +75,7 @@ export function InputStep({
               title={t(`importExport.input.${name}`)}
               subtitle={t(`importExport.input.${name}Detail`)}
               hasChevron
+              disabled={isPickingFile}
               onPress={() => onChooseFile()}
             />
           ))}
@@ -81,7 +96,7 @@ const styles = StyleSheet.create({
   introduction: {
     gap: SPACING.xs,
     paddingTop: SPACING.sm,
-    paddingBottom: SPACING.sm,
+    paddingBottom: SPACING.xl,
   },
   input: {minHeight: 168},
 });

@@ -21,7 +21,7 @@ export function PlannedMarkRow({
   const locale = useLocale();
   const {place, value, savedMark, proposedBy} = mark;
   const isChange = changesMark(mark);
-  const year = value.firstVisitedYear;
+
   return (
     <PlannedRow
       picture={<Flag iso2={place.countryIso2} />}
@@ -38,7 +38,7 @@ export function PlannedMarkRow({
           t('importExport.preview.previousStatus', {
             status: t(`status.${savedMark.status}`),
           }),
-        year !== null && t('importExport.preview.visitYear', {year}),
+        value.firstVisitedYear?.toString(),
       ])}
       trailing={<StatusPill status={value.status} />}
       isChange={isChange}

@@ -22,14 +22,19 @@ export function PlannedTripRow({
   const {trip, savedTrip, addedPlaces, photoCount, excessPhotoCount} =
     plannedTrip;
   const isChange = changesTrip(plannedTrip);
+  const countryNames = addedPlaces
+    .filter(({kind}) => kind === 'country')
+    .map(place => getPlaceName(place, locale));
+  const cityCount = addedPlaces.length - countryNames.length;
   const subtitleLines = [
     joinDetails([
       formatDateRange(savedTrip ?? trip),
       isChange && savedTrip && t('importExport.preview.mergesIntoTrip'),
     ]),
-    addedPlaces
-      .map(place => getPlaceName(place, locale))
-      .join(t('common.listSeparator')),
+    joinDetails([
+      countryNames.join(t('common.listSeparator')),
+      cityCount > 0 && t('importExport.counts.city', {count: cityCount}),
+    ]),
     joinDetails([
       photoCount > 0 && t('importExport.counts.photo', {count: photoCount}),
       excessPhotoCount > 0 &&

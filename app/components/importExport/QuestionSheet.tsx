@@ -20,6 +20,7 @@ interface Option {
   leading: ReactNode;
   title: string;
   subtitle?: string;
+  value?: string;
   isSelected: boolean;
   onSelect: () => void;
 }
@@ -51,11 +52,10 @@ export function QuestionSheet({
     subtitle: joinDetails([
       place.kind === 'region' && t('importExport.question.region'),
       getParentNames(place, locale).join(t('common.listSeparator')),
-      Boolean(place.city?.population) &&
-        t('importExport.question.population', {
-          population: place.city?.population,
-        }),
     ]),
+    value: place.city?.population
+      ? t('importExport.question.population', {count: place.city.population})
+      : undefined,
     isSelected: answer === place,
     onSelect: () => actions.answerPlace(question.key, place),
   });

@@ -25,7 +25,7 @@ import {reportProgress} from '../../services/importExport/reportProgress';
 import {useImportContext} from './useImportContext';
 
 export type ImportStep =
-  | {name: 'input'}
+  | {name: 'input'; isPickingFile?: boolean}
   | {name: 'reading'; fraction: number}
   | {name: 'dateOrder'; ambiguousDate: AmbiguousDate; parseSource: SourceParser}
   | {name: 'preview'; resolvedImport: ResolvedImport; savedData: SavedData}
@@ -116,6 +116,8 @@ export function useImportSteps(): ImportSteps {
       ),
     previewFile: () =>
       runStep(async control => {
+        // The picker copies the file before it returns, which takes seconds for a large archive.
+        setStep({name: 'input', isPickingFile: true});
         const file = await documentPicker.pickDocument();
         if (file === null) {
           return {name: 'input'};

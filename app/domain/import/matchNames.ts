@@ -69,7 +69,8 @@ function readSplitCountry(
   tokens: readonly NameToken[],
   {gazetteer}: MatchScope,
 ): Reading | null {
-  const isCode = ({text}: NameToken): boolean => gazetteer.findCountryByCode(text) !== undefined;
+  const isCode = ({text}: NameToken): boolean =>
+    gazetteer.findCountryByCode(text) !== undefined;
   // Joined, "IN, DE" would spell India in French.
   if (tokens.slice(0, 2).every(isCode)) {
     return null;
@@ -121,12 +122,11 @@ function readCountry(
     );
     return isCity ? null : {tokenCount: 1, candidates};
   }
-  // "Georgia, USA" is either two countries or a state.
+  // "Georgia, USA" is either two countries or a state. "Niger, Nigeria" is taken as two countries.
   const regions = gazetteer
     .findRegions(token.text)
     .filter(
-      ({countryIso2}) =>
-        nextIso2s.includes(countryIso2) && !iso2s.includes(countryIso2),
+      ({countryIso2}) => countryIso2 === 'US' && nextIso2s.includes('US'),
     );
   const isPair = tokens.length === 2 && scope.kinds.includes('city');
   return {

@@ -19,11 +19,18 @@ test.each([
   '٢٥/٣/٢٠٢٤',
   '45376',
 ])('reads %s as 25 March 2024', text => {
-  expect(parseDate(text)).toMatchObject({dayFirst: '2024-03-25', monthFirst: '2024-03-25'});
+  expect(parseDate(text)).toMatchObject({
+    dayFirst: '2024-03-25',
+    monthFirst: '2024-03-25',
+  });
 });
 
 test('gives both readings of an ambiguous date', () => {
-  expect(parseDate('03/04/2025')).toEqual({dayFirst: '2025-04-03', monthFirst: '2025-03-04', provenOrder: null});
+  expect(parseDate('03/04/2025')).toEqual({
+    dayFirst: '2025-04-03',
+    monthFirst: '2025-03-04',
+    provenOrder: null,
+  });
 });
 
 test.each([
@@ -35,7 +42,15 @@ test.each([
   expect(parseDate(text).provenOrder).toBe(expectedOrder);
 });
 
-test.each(['', 'soon', '2023-02-29', '31/31/2024', '1899-12-31', 'May 2024', '2024'])('rejects "%s"', text => {
+test.each([
+  '',
+  'soon',
+  '2023-02-29',
+  '31/31/2024',
+  '1899-12-31',
+  'May 2024',
+  '2024',
+])('rejects "%s"', text => {
   expect(parseDate(text)).toBeNull();
 });
 

@@ -21,10 +21,26 @@ describe('a table of marks', () => {
     ['semicolons', 'Country;City;Status;Year\nChile;Arica;Lived;2012'],
     ['tabs', 'Country\tCity\tStatus\tYear\nChile\tArica\tLived\t2012'],
     ['pipes', 'Country|City|Status|Year\nChile|Arica|Lived|2012'],
-    ['CRLF and empty rows', 'Country,City,Status,Year\r\n,,,\r\n\r\nChile,Arica,Lived,2012\r\n'],
-    ['another order and case', 'YEAR,status,CITY,country_name\n2012,LIVED,Arica,Chile'],
-    ['a title with commas', 'Here, there, everywhere\nCountry;City;Status;Year\nChile;Arica;Lived;2012'],
-    ['spaces before quotes', 'Country, City, Status, Year\n"Chile", "Arica", Lived, 2012'],
+    [
+      'Markdown',
+      '```\n| Country | City | Status | Year |\n|---|---|---|---|\n| Chile | Arica | Lived | 2012 |\n```',
+    ],
+    [
+      'CRLF and empty rows',
+      'Country,City,Status,Year\r\n,,,\r\n\r\nChile,Arica,Lived,2012\r\n',
+    ],
+    [
+      'another order and case',
+      'YEAR,status,CITY,country_name\n2012,LIVED,Arica,Chile',
+    ],
+    [
+      'a title with commas',
+      'Here, there, everywhere\nCountry;City;Status;Year\nChile;Arica;Lived;2012',
+    ],
+    [
+      'spaces before quotes',
+      'Country, City, Status, Year\n"Chile", "Arica", Lived, 2012',
+    ],
     ['Spanish headers', 'País;Ciudad;Estado;Año\nChile;Arica;Vivido;2012'],
     ['checkbox columns', 'Country,City,Visited,Lived\nChile,Arica,x,2012'],
   ])('is read with %s', (_, text) => {
@@ -49,9 +65,9 @@ describe('a table of marks', () => {
   });
 
   test('is refused with the line of an unclosed quote', () => {
-    expect(() => parseText('Country,City\nPeru,Lima\n"Chile,Arica\nCuba,')).toThrow(
-      expect.objectContaining({code: 'malformedQuotes', line: 3}),
-    );
+    expect(() =>
+      parseText('Country,City\nPeru,Lima\n"Chile,Arica\nCuba,'),
+    ).toThrow(expect.objectContaining({code: 'malformedQuotes', line: 3}));
   });
 });
 
@@ -61,7 +77,10 @@ describe('a table of trips', () => {
   test('takes the date order from a row that proves it', () => {
     const {trips} = parseText(`${ambiguousText}\nOslo,30/06/2020,01/07/2020`);
 
-    expect(trips[0]).toMatchObject({startDate: '2020-02-01', endDate: '2020-02-03'});
+    expect(trips[0]).toMatchObject({
+      startDate: '2020-02-01',
+      endDate: '2020-02-03',
+    });
   });
 
   test('asks for the date order if no row proves it', () => {
@@ -80,11 +99,15 @@ describe('a table of trips', () => {
   });
 
   test('uses the chosen date order', () => {
-    expect(parseText(ambiguousText, 'monthFirst').trips).toMatchObject([{startDate: '2020-01-02', endDate: '2020-03-02'}]);
+    expect(parseText(ambiguousText, 'monthFirst').trips).toMatchObject([
+      {startDate: '2020-01-02', endDate: '2020-03-02'},
+    ]);
   });
 
   test('joins the rows that have one name and date range', () => {
-    const {trips} = parseText('Trip,Date,City\nRail,2020-05-01,Bern\nRail,2020-05-01,Basel');
+    const {trips} = parseText(
+      'Trip,Date,City\nRail,2020-05-01,Bern\nRail,2020-05-01,Basel',
+    );
 
     expect(trips.map(trip => trip.places.length)).toEqual([2]);
   });
@@ -94,7 +117,10 @@ describe('a table of trips', () => {
     ['reversedDates', 'Rome,2020-03-02,2020-03-01'],
     ['missingTripName', ',2020-03-01,2020-03-02'],
   ])('leaves out a row with %s', (reason, row) => {
-    expect(parseText(`Trip,Start,End\n${row}`)).toMatchObject({trips: [], issues: [{reason, line: 2}]});
+    expect(parseText(`Trip,Start,End\n${row}`)).toMatchObject({
+      trips: [],
+      issues: [{reason, line: 2}],
+    });
   });
 });
 
@@ -106,19 +132,28 @@ describe('a Polarsteps trip', () => {
     [null, '2023-05-03'],
     ['Unknown/Zone', '2023-05-03'],
   ])('in time zone %s starts on %s', (timeZone, expectedDate) => {
-    const text = createPolarstepsTrip({start_date: lateEvening, timezone_id: timeZone});
+    const text = createPolarstepsTrip({
+      start_date: lateEvening,
+      timezone_id: timeZone,
+    });
 
     expect(parseText(text).trips[0].startDate).toBe(expectedDate);
   });
 
   test('without an end date ends at its last step', () => {
-    const text = createPolarstepsTrip({end_date: null, all_steps: [{id: 1, start_time: Date.UTC(2023, 4, 6) / 1000}]});
+    const text = createPolarstepsTrip({
+      end_date: null,
+      all_steps: [{id: 1, start_time: Date.UTC(2023, 4, 6) / 1000}],
+    });
 
     expect(parseText(text).trips[0].endDate).toBe('2023-05-06');
   });
 
   test('keeps the summary and the step descriptions as its note', () => {
-    const text = createPolarstepsTrip({summary: 'By rail', all_steps: [{id: 1, display_name: 'Porto', description: 'Rain.'}]});
+    const text = createPolarstepsTrip({
+      summary: 'By rail',
+      all_steps: [{id: 1, display_name: 'Porto', description: 'Rain.'}],
+    });
 
     expect(parseText(text).trips[0].note).toBe('By rail\n\nPorto\nRain.');
   });
@@ -130,16 +165,26 @@ test.each([
   ['textTooLarge', 'text over 10 MB', 'a'.repeat(10 * 1024 ** 2 + 1)],
   ['tooManyRows', 'a list of 50,001 lines', 'Peru\n'.repeat(50_001)],
   ['tooManyRows', 'a line of 50,001 names', 'Peru,'.repeat(50_001)],
-  ['tooManyRows', 'a table of 50,001 rows', `Country,Year\n${'Peru,\n'.repeat(50_001)}`],
+  [
+    'tooManyRows',
+    'a table of 50,001 rows',
+    `Country,Year\n${'Peru,\n'.repeat(50_001)}`,
+  ],
   ['unsupportedJson', 'other JSON', '{"places": []}'],
-  ['unsupportedJson', 'a truncated beans backup', '{"grps":{}}\n---\n{"locs":{"FRA"'],
+  [
+    'unsupportedJson',
+    'a truncated beans backup',
+    '{"grps":{}}\n---\n{"locs":{"FRA"',
+  ],
   ['notUtf8', 'UTF-16 without a byte order mark', 'P\0e\0r\0u\0'],
 ])('throws %s for %s', (expectedCode, _, text) => {
   expect(getErrorCode(() => parseText(text))).toBe(expectedCode);
 });
 
 test('accepts a table of exactly 50,000 rows', () => {
-  expect(parseText(`Country,Year\n${'Peru,\n'.repeat(50_000)}`).marks).toHaveLength(50_000);
+  expect(
+    parseText(`Country,Year\n${'Peru,\n'.repeat(50_000)}`).marks,
+  ).toHaveLength(50_000);
 });
 
 test('decodeText drops a byte order mark', () => {
@@ -147,5 +192,7 @@ test('decodeText drops a byte order mark', () => {
 });
 
 test.each(['latin1', 'utf16le'])('decodeText refuses %s', encoding => {
-  expect(getErrorCode(() => decodeText(Buffer.from('\ufeffCuraçao', encoding)))).toBe('notUtf8');
+  expect(
+    getErrorCode(() => decodeText(Buffer.from('\ufeffCuraçao', encoding))),
+  ).toBe('notUtf8');
 });

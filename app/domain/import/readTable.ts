@@ -37,6 +37,8 @@ interface Header {
 }
 
 const DELIMITERS = [',', ';', '\t', '|'];
+/** Also matches a Markdown code fence and the rule under a Markdown table's header. */
+const BLANK_ROW_PATTERN = /^[\s`:=-]*$/;
 const HEADER_SEARCH_ROW_COUNT = 20;
 const HEADER_SEARCH_LENGTH = 20_000;
 
@@ -89,7 +91,7 @@ function readRecords(
       if (errors.length > 0) {
         malformedLine ??= line;
       }
-      if (joinedCells.trim() !== '') {
+      if (!BLANK_ROW_PATTERN.test(joinedCells)) {
         records.push({line, cells});
       }
       line += joinedCells.split('\n').length;

@@ -1,7 +1,10 @@
 import {readdirSync} from 'node:fs';
 
 import {CITY_IDS} from '../../../dev/profiles/demoProfile';
-import {createImportControl, createImportHarness} from '../../../dev/testing/importHarness';
+import {
+  createImportControl,
+  createImportHarness,
+} from '../../../dev/testing/importHarness';
 import {createPolarstepsArchive} from '../../../dev/testing/importSamples';
 import {createSolidImage} from '../../../dev/testing/nodeImages';
 import {DEFAULT_CHOICES} from '../../domain/import/importChoices';
@@ -10,12 +13,20 @@ import {getAllMarks} from '../storage/importRepository';
 import {getTrips, markPlacesVisited} from '../storage/tripRepository';
 import {applyImport, readSavedData, undoImport} from './applyImport';
 
-const TRIPS_CSV = 'Trip,Start,End,Countries,Cities\nAndes,2022-08-01,2022-08-20,"Chile, Bolivia",Lima';
-const SAVED_TRIP = {name: 'Andes', startDate: '2022-08-01', endDate: '2022-08-20', countryIso2s: ['CL']};
+const TRIPS_CSV =
+  'Trip,Start,End,Countries,Cities\nAndes,2022-08-01,2022-08-20,"Chile, Bolivia",Lima';
+const SAVED_TRIP = {
+  name: 'Andes',
+  startDate: '2022-08-01',
+  endDate: '2022-08-20',
+  countryIso2s: ['CL'],
+};
 
 async function getMarks({userDatabase}) {
   const marks = await getAllMarks(userDatabase);
-  return marks.map(mark => [mark.refId, mark.status, mark.firstVisitedYear].join(' ').trim());
+  return marks.map(mark =>
+    [mark.refId, mark.status, mark.firstVisitedYear].join(' ').trim(),
+  );
 }
 
 async function listPhotoFiles({fileSystem}) {
@@ -23,7 +34,9 @@ async function listPhotoFiles({fileSystem}) {
 }
 
 async function createArchive(photoCount) {
-  return createPolarstepsArchive(Array(photoCount).fill(await createSolidImage()));
+  return createPolarstepsArchive(
+    Array(photoCount).fill(await createSolidImage()),
+  );
 }
 
 describe('merging marks', () => {
@@ -33,16 +46,23 @@ describe('merging marks', () => {
     ['been', 'want', 'been'],
     ['been', 'lived', 'lived'],
     ['want', 'been', 'been'],
-  ])('a saved %s and an imported %s give %s', async (savedStatus, status, expectedStatus) => {
-    const {context, importFile} = await createImportHarness({data: {countries: {PE: savedStatus}}});
+  ])(
+    'a saved %s and an imported %s give %s',
+    async (savedStatus, status, expectedStatus) => {
+      const {context, importFile} = await createImportHarness({
+        data: {countries: {PE: savedStatus}},
+      });
 
-    await importFile(`Country,Status\nPeru,${status}`);
+      await importFile(`Country,Status\nPeru,${status}`);
 
-    expect(await getMarks(context)).toEqual([`PE ${expectedStatus}`]);
-  });
+      expect(await getMarks(context)).toEqual([`PE ${expectedStatus}`]);
+    },
+  );
 
   test('keeps the earlier year of two visits', async () => {
-    const {context, importFile} = await createImportHarness({data: {countries: {CL: ['been', 2010], PE: ['been', 2020]}}});
+    const {context, importFile} = await createImportHarness({
+      data: {countries: {CL: ['been', 2010], PE: ['been', 2020]}},
+    });
 
     await importFile('Chile 2015, Peru 2015');
 
@@ -60,12 +80,21 @@ describe('merging marks', () => {
   test('does not downgrade a mark that was saved after the preview', async () => {
     const {context, previewFile} = await createImportHarness();
     const {resolvedImport} = await previewFile('Country,Status\nPeru,want');
-    await markPlacesVisited(context.userDatabase, [{kind: 'country', refId: 'PE'}], {
-      createUuid: context.device.createUuid,
-      now: '2026-01-01T00:00:00.000Z',
-    });
+    await markPlacesVisited(
+      context.userDatabase,
+      [{kind: 'country', refId: 'PE'}],
+      {
+        createUuid: context.device.createUuid,
+        now: '2026-01-01T00:00:00.000Z',
+      },
+    );
 
-    await applyImport(context, resolvedImport, DEFAULT_CHOICES, createImportControl());
+    await applyImport(
+      context,
+      resolvedImport,
+      DEFAULT_CHOICES,
+      createImportControl(),
+    );
 
     expect(await getMarks(context)).toEqual(['PE been']);
   });
@@ -81,7 +110,9 @@ describe('merging marks', () => {
   test('does not propose the country of a deselected city', async () => {
     const {context, importFile} = await createImportHarness();
 
-    await importFile('Kyoto', {excludedKeys: new Set([`city:${CITY_IDS.kyoto}`])});
+    await importFile('Kyoto', {
+      excludedKeys: new Set([`city:${CITY_IDS.kyoto}`]),
+    });
 
     expect(await getMarks(context)).toEqual([]);
   });
@@ -103,23 +134,35 @@ describe('merging trips', () => {
 
     await importFile(text);
 
-    expect(await getTrips(context.userDatabase)).toMatchObject([{...SAVED_TRIP, countryIso2s: ['CL', 'PE'], cityIds: [CITY_IDS.lima]}]);
+    expect(await getTrips(context.userDatabase)).toMatchObject([
+      {...SAVED_TRIP, countryIso2s: ['CL', 'PE'], cityIds: [CITY_IDS.lima]},
+    ]);
   });
 
   test("marks a trip's places Been unless they are Lived", async () => {
-    const {context, importFile} = await createImportHarness({data: {countries: {CL: 'lived'}}});
+    const {context, importFile} = await createImportHarness({
+      data: {countries: {CL: 'lived'}},
+    });
 
     await importFile(text);
 
-    expect(await getMarks(context)).toEqual(['CL lived', 'PE been', `${CITY_IDS.lima} been`]);
+    expect(await getMarks(context)).toEqual([
+      'CL lived',
+      'PE been',
+      `${CITY_IDS.lima} been`,
+    ]);
   });
 
   test('adds the missing places to a saved trip with the same name and dates', async () => {
-    const {context, importFile} = await createImportHarness({data: {trips: [SAVED_TRIP]}});
+    const {context, importFile} = await createImportHarness({
+      data: {trips: [SAVED_TRIP]},
+    });
 
     await importFile(text);
 
-    expect(await getTrips(context.userDatabase)).toMatchObject([{countryIso2s: ['CL', 'PE']}]);
+    expect(await getTrips(context.userDatabase)).toMatchObject([
+      {countryIso2s: ['CL', 'PE']},
+    ]);
   });
 });
 
@@ -128,19 +171,28 @@ describe('photos', () => {
     [false, 10],
     [true, 12],
   ])('with isPro %s, %d of 12 are stored', async (isPro, expectedCount) => {
-    const {context, importFile} = await createImportHarness({settings: {isPro}});
+    const {context, importFile} = await createImportHarness({
+      settings: {isPro},
+    });
 
     await importFile(await createArchive(12));
 
-    expect(await getTrips(context.userDatabase)).toMatchObject([{photoCount: expectedCount}]);
+    expect(await getTrips(context.userDatabase)).toMatchObject([
+      {photoCount: expectedCount},
+    ]);
   });
 
   test('an unreadable one is counted and the others are stored', async () => {
     const {importFile} = await createImportHarness();
 
-    const result = await importFile(createPolarstepsArchive([Buffer.from('text'), await createSolidImage()]));
+    const result = await importFile(
+      createPolarstepsArchive([Buffer.from('text'), await createSolidImage()]),
+    );
 
-    expect([result.unreadablePhotoCount, result.rows.tripPhotos.length]).toEqual([1, 1]);
+    expect([
+      result.unreadablePhotoCount,
+      result.rows.tripPhotos.length,
+    ]).toEqual([1, 1]);
   });
 
   test('cancelling removes the ones that were stored', async () => {
@@ -149,7 +201,12 @@ describe('photos', () => {
     const controller = new AbortController();
     const onProgress = fraction => fraction === 0.5 && controller.abort();
 
-    await expect(applyImport(context, resolvedImport, DEFAULT_CHOICES, {signal: controller.signal, onProgress})).rejects.toThrow('cancelled');
+    await expect(
+      applyImport(context, resolvedImport, DEFAULT_CHOICES, {
+        signal: controller.signal,
+        onProgress,
+      }),
+    ).rejects.toThrow('cancelled');
 
     expect(await listPhotoFiles(context)).toEqual([]);
   });
@@ -163,13 +220,19 @@ test('a failure in the last statement leaves no row and no file', async () => {
 
   await expect(importFile(await createArchive(1))).rejects.toThrow('injected');
 
-  expect(await readSavedData(context.userDatabase)).toMatchObject({marks: [], trips: []});
+  expect(await readSavedData(context.userDatabase)).toMatchObject({
+    marks: [],
+    trips: [],
+  });
   expect(await listPhotoFiles(context)).toEqual([]);
 });
 
 describe.each([
   ['a list', async () => 'Chile 2012, Peru (lived), Kyoto, Texas'],
-  ['a table of trips', async () => `${TRIPS_CSV}\nAlps,2021-01-01,2021-01-05,Austria,`],
+  [
+    'a table of trips',
+    async () => `${TRIPS_CSV}\nAlps,2021-01-01,2021-01-05,Austria,`,
+  ],
   ['a Polarsteps archive', () => createArchive(2)],
 ])('%s', (_, createContent) => {
   const data = {countries: {PE: 'want'}, trips: [SAVED_TRIP]};

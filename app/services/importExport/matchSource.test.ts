@@ -1,4 +1,8 @@
-import {createImportControl, createImportHarness, describePlace} from '../../../dev/testing/importHarness';
+import {
+  createImportControl,
+  createImportHarness,
+  describePlace,
+} from '../../../dev/testing/importHarness';
 import {createPolarstepsTrip} from '../../../dev/testing/importSamples';
 import {parseText} from '../../domain/import/parseText';
 import {LOCALES} from '../../domain/locales';
@@ -19,7 +23,9 @@ async function getPlaces(text) {
 async function getMarks(text) {
   const {plan} = await harness.previewFile(text);
   return plan.marks.map(({place, value}) =>
-    [place.city?.name ?? place.refId, value.status, value.firstVisitedYear].join(' ').trim(),
+    [place.city?.name ?? place.refId, value.status, value.firstVisitedYear]
+      .join(' ')
+      .trim(),
   );
 }
 
@@ -35,7 +41,10 @@ async function getIssues(text) {
 describe('a list', () => {
   test.each([
     ['Chile, Kenya; Laos\nFiji', ['CL', 'KE', 'LA', 'FJ']],
-    ['- Chile\n• Kenya\n3. Laos\n4) Fiji\n[x] Oman', ['CL', 'KE', 'LA', 'FJ', 'OM']],
+    [
+      '- Chile\n• Kenya\n3. Laos\n4) Fiji\n[x] Oman',
+      ['CL', 'KE', 'LA', 'FJ', 'OM'],
+    ],
     ['🇨🇱🇰🇪\n🇱🇦 Laos 🇫🇯 Fiji ❤️', ['CL', 'KE', 'LA', 'FJ']],
     ['FR, IN, DE, NA, che', ['FR', 'IN', 'DE', 'NA', 'CH']],
     ['U.S.A., the Gambia, Burma, St. Kitts & Nevis', ['US', 'GM', 'MM', 'KN']],
@@ -61,26 +70,41 @@ describe('a list', () => {
     ['München', ['Munich, Bavaria', 'DE']],
     ['Texas', ['US-TX', 'US']],
     ['🇺🇸 Georgia', ['US-GA', 'US']],
-    ['Miami, FL; Atlanta; Georgia', ['Miami, Florida', 'US', 'Atlanta, Georgia', 'GE']],
+    [
+      'Miami, FL; Atlanta; Georgia',
+      ['Miami, Florida', 'US', 'Atlanta, Georgia', 'GE'],
+    ],
   ])('%j is the places %j', async (text, expectedPlaces) => {
     expect(await getPlaces(text)).toEqual(expectedPlaces);
   });
 
-  test.each(LOCALES)('matches every country by its name in %s', async locale => {
-    const iso2s = getCountries().map(country => country.iso2);
-    const source = parseText(iso2s.map(iso2 => getCountryName(iso2, locale)).join('\n'));
+  test.each(LOCALES)(
+    'matches every country by its name in %s',
+    async locale => {
+      const iso2s = getCountries().map(country => country.iso2);
+      const source = parseText(
+        iso2s.map(iso2 => getCountryName(iso2, locale)).join('\n'),
+      );
 
-    const {marks} = await matchSource(harness.context.referenceDatabase, source, locale, createImportControl());
+      const {marks} = await matchSource(
+        harness.context.referenceDatabase,
+        source,
+        locale,
+        createImportControl(),
+      );
 
-    expect(marks.map(({target}) => target.refId ?? target)).toEqual(iso2s);
-  });
+      expect(marks.map(({target}) => target.refId ?? target)).toEqual(iso2s);
+    },
+  );
 
   test('does not read the code after an unknown city as a country', async () => {
     expect(await getPlaces('Gotham Falls, CA')).toEqual([]);
   });
 
   test('reports an unknown name with its line', async () => {
-    expect(await getIssues('Chile\n\nMordor')).toEqual([{line: 3, text: 'Mordor', reason: 'unknownPlace'}]);
+    expect(await getIssues('Chile\n\nMordor')).toEqual([
+      {line: 3, text: 'Mordor', reason: 'unknownPlace'},
+    ]);
   });
 
   test.each([
@@ -93,17 +117,26 @@ describe('a list', () => {
   });
 
   test('asks once about a repeated name', async () => {
-    const {resolvedImport} = await harness.previewFile('Springfield\nspringfield');
+    const {resolvedImport} = await harness.previewFile(
+      'Springfield\nspringfield',
+    );
 
     expect(resolvedImport.questions).toHaveLength(1);
   });
 
   test('applies a status or year to the name beside it only', async () => {
-    expect(await getMarks('Chile, Kenya (lived), Laos 2015')).toEqual(['CL been', 'KE lived', 'LA been 2015']);
+    expect(await getMarks('Chile, Kenya (lived), Laos 2015')).toEqual([
+      'CL been',
+      'KE lived',
+      'LA been 2015',
+    ]);
   });
 
   test('applies a heading to the lines under it', async () => {
-    expect(await getMarks('2015\nChile\n\nWant to go:\nKenya')).toEqual(['CL been 2015', 'KE want']);
+    expect(await getMarks('2015\nChile\n\nWant to go:\nKenya')).toEqual([
+      'CL been 2015',
+      'KE want',
+    ]);
   });
 });
 
@@ -112,11 +145,19 @@ describe('a table of marks', () => {
     const text =
       '\ufeffTravels;;;\r\n;;;\r\nCountry;City;Status;Year\r\nnepal;Pokhara;Visited;2016\r\nNP;;been;\r\nCanada;London;want to go;';
 
-    expect(await getMarks(text)).toEqual(['NP been 2016', 'Pokhara been 2016', 'CA want', 'London want']);
+    expect(await getMarks(text)).toEqual([
+      'NP been 2016',
+      'Pokhara been 2016',
+      'CA want',
+      'London want',
+    ]);
   });
 
   test('qualifies a city by the region column', async () => {
-    expect(await getPlaces('City,State,Country\nSpringfield,IL,USA')).toEqual(['US', 'Springfield, Illinois']);
+    expect(await getPlaces('City,State,Country\nSpringfield,IL,USA')).toEqual([
+      'US',
+      'Springfield, Illinois',
+    ]);
   });
 
   test('marks a region in a row without a city', async () => {
@@ -124,17 +165,25 @@ describe('a table of marks', () => {
   });
 
   test('asks about a city that is not in the country of its row', async () => {
-    expect(await getCandidates('Country,City\nPeru,Helsinki')).toEqual(['Helsinki, Uusimaa']);
+    expect(await getCandidates('Country,City\nPeru,Helsinki')).toEqual([
+      'Helsinki, Uusimaa',
+    ]);
   });
 
   test('asks what an unknown status means', async () => {
-    const {resolvedImport} = await harness.previewFile('Country,Status\nQatar,Layover');
+    const {resolvedImport} = await harness.previewFile(
+      'Country,Status\nQatar,Layover',
+    );
 
-    expect(resolvedImport.questions).toMatchObject([{type: 'status', text: 'Layover', line: 2}]);
+    expect(resolvedImport.questions).toMatchObject([
+      {type: 'status', text: 'Layover', line: 2},
+    ]);
   });
 
   test('reports a year in the future', async () => {
-    expect(await getIssues('Country,Year\nPeru,2099')).toMatchObject([{reason: 'invalidYear', line: 2}]);
+    expect(await getIssues('Country,Year\nPeru,2099')).toMatchObject([
+      {reason: 'invalidYear', line: 2},
+    ]);
   });
 });
 
@@ -143,7 +192,10 @@ describe('a beans backup', () => {
     `{"id":0,"grps":{"1":{"key":1,"name":"Visited"},"7":{"key":7,"name":"Lived"}}}\n---\n${JSON.stringify({id: 0, locs})}`;
 
   test('takes each status from the name of its group', async () => {
-    expect(await getMarks(createBackup({CHL: 1, XKO: 7, KEN: 0}))).toEqual(['CL been', 'XK lived']);
+    expect(await getMarks(createBackup({CHL: 1, XKO: 7, KEN: 0}))).toEqual([
+      'CL been',
+      'XK lived',
+    ]);
   });
 
   test.each([
@@ -152,7 +204,9 @@ describe('a beans backup', () => {
     ['FRA_BT', 'FR-BRE'],
     ['ITA_52', 'IT-52'],
   ])('matches the region %s to %s', async (code, expectedId) => {
-    expect(await getPlaces(createBackup({[code.slice(0, 3)]: -1, [code]: 1}))).toEqual([expectedId.slice(0, 2), expectedId]);
+    expect(
+      await getPlaces(createBackup({[code.slice(0, 3)]: -1, [code]: 1})),
+    ).toEqual([expectedId.slice(0, 2), expectedId]);
   });
 
   test('keeps the country of an unknown region', async () => {
@@ -161,31 +215,52 @@ describe('a beans backup', () => {
 });
 
 describe('a Polarsteps step', () => {
-  const createTrip = location => createPolarstepsTrip({all_steps: [{id: 1, location}]});
+  const createTrip = location =>
+    createPolarstepsTrip({all_steps: [{id: 1, location}]});
 
   test('is the city of its name that is nearest', async () => {
-    const text = createTrip({name: 'Paris', country_code: 'US', lat: 33.66, lon: -95.55});
+    const text = createTrip({
+      name: 'Paris',
+      country_code: 'US',
+      lat: 33.66,
+      lon: -95.55,
+    });
 
     expect(await getPlaces(text)).toEqual(['US', 'Paris, Texas']);
   });
 
   test('is only its country if no city of its name is near', async () => {
-    const text = createTrip({name: 'Paris', country_code: 'PE', lat: -13.1, lon: -72.5});
+    const text = createTrip({
+      name: 'Paris',
+      country_code: 'PE',
+      lat: -13.1,
+      lon: -72.5,
+    });
 
     expect(await getPlaces(text)).toEqual(['PE']);
   });
 });
 
 test('shortens a trip name to the limit and reports it', async () => {
-  const {resolvedImport} = await harness.previewFile(`Trip,Date\n${'🌍'.repeat(81)},2020-01-01`);
+  const {resolvedImport} = await harness.previewFile(
+    `Trip,Date\n${'🌍'.repeat(81)},2020-01-01`,
+  );
 
-  expect(resolvedImport).toMatchObject({trips: [{name: '🌍'.repeat(80)}], issues: [{reason: 'shortenedName'}]});
+  expect(resolvedImport).toMatchObject({
+    trips: [{name: '🌍'.repeat(80)}],
+    issues: [{reason: 'shortenedName'}],
+  });
 });
 
 test('reports progress up to 1', async () => {
   const onProgress = jest.fn();
 
-  await matchSource(harness.context.referenceDatabase, parseText('Peru\n'.repeat(400)), 'en', {...createImportControl(), onProgress});
+  await matchSource(
+    harness.context.referenceDatabase,
+    parseText('Peru\n'.repeat(400)),
+    'en',
+    {...createImportControl(), onProgress},
+  );
 
   expect(onProgress.mock.calls.flat().slice(-2)).toEqual([0.5, 1]);
 });

@@ -1,5 +1,9 @@
 import {createImportHarness} from '../../../dev/testing/importHarness';
-import {createPolarstepsArchive, createPolarstepsTrip, createZipFile} from '../../../dev/testing/importSamples';
+import {
+  createPolarstepsArchive,
+  createPolarstepsTrip,
+  createZipFile,
+} from '../../../dev/testing/importSamples';
 import {DiskFullError} from '../platform/FileSystem';
 
 let context;
@@ -16,7 +20,10 @@ test('reads every trip of a Polarsteps archive', async () => {
     '__MACOSX/export/trip/b_2/trip.json': 'metadata',
   });
 
-  expect(await readSource(archive)).toMatchObject({trips: [{name: 'First'}, {name: 'Second'}], issues: []});
+  expect(await readSource(archive)).toMatchObject({
+    trips: [{name: 'First'}, {name: 'Second'}],
+    issues: [],
+  });
 });
 
 test('orders photos by step, and skips videos and hidden files', async () => {
@@ -30,11 +37,17 @@ test('orders photos by step, and skips videos and hidden files', async () => {
 
   const {trips} = await readSource(archive);
 
-  expect(trips[0].photoPaths.map(path => path.split('/').pop())).toEqual(['first.jpg', 'last.jpg']);
+  expect(trips[0].photoPaths.map(path => path.split('/').pop())).toEqual([
+    'first.jpg',
+    'last.jpg',
+  ]);
 });
 
 test('reports a damaged trip and keeps the others', async () => {
-  const archive = createZipFile({'a_1/trip.json': '{"name":', 'b_2/trip.json': createPolarstepsTrip()});
+  const archive = createZipFile({
+    'a_1/trip.json': '{"name":',
+    'b_2/trip.json': createPolarstepsTrip(),
+  });
 
   expect(await readSource(archive)).toMatchObject({
     trips: [{name: 'Portugal by train'}],
@@ -56,7 +69,9 @@ test.each([
 test('refuses a file over 10 MB without reading it', async () => {
   const readBytes = jest.spyOn(context.fileSystem, 'readBytes');
 
-  await expect(readSource(Buffer.alloc(10 * 1024 ** 2 + 1, 'a'))).rejects.toMatchObject({code: 'textTooLarge'});
+  await expect(
+    readSource(Buffer.alloc(10 * 1024 ** 2 + 1, 'a')),
+  ).rejects.toMatchObject({code: 'textTooLarge'});
 
   expect(readBytes.mock.calls.map(([, , length]) => length)).toEqual([4]);
 });
@@ -65,7 +80,9 @@ test('refuses an archive over 8 GB before extracting it', async () => {
   context.archiver.getUncompressedSize = async () => 8 * 1024 ** 3 + 1;
   const extractArchive = jest.spyOn(context.archiver, 'extractArchive');
 
-  await expect(readSource(createPolarstepsArchive([]))).rejects.toMatchObject({code: 'archiveTooLarge'});
+  await expect(readSource(createPolarstepsArchive([]))).rejects.toMatchObject({
+    code: 'archiveTooLarge',
+  });
 
   expect(extractArchive).not.toHaveBeenCalled();
 });
@@ -73,11 +90,15 @@ test('refuses an archive over 8 GB before extracting it', async () => {
 test('refuses an archive that exceeds the free space', async () => {
   context.fileSystem.getFreeByteCount = async () => 10;
 
-  await expect(readSource(createPolarstepsArchive([]))).rejects.toThrow(DiskFullError);
+  await expect(readSource(createPolarstepsArchive([]))).rejects.toThrow(
+    DiskFullError,
+  );
 });
 
 test("removes the picker's copy", async () => {
   await readSource('Peru');
 
-  expect(await context.fileSystem.listDirectory(context.fileSystem.cacheDirectory)).toEqual([]);
+  expect(
+    await context.fileSystem.listDirectory(context.fileSystem.cacheDirectory),
+  ).toEqual([]);
 });
