@@ -11,20 +11,11 @@ import {
   readSavedData,
   type ImportResult,
 } from '../../app/services/importExport/applyImport';
-import type {
-  ImportContext,
-  ImportControl,
-} from '../../app/services/importExport/ImportContext';
+import type {ImportContext} from '../../app/services/importExport/ImportContext';
 import {matchSource} from '../../app/services/importExport/matchSource';
 import {readImportFile} from '../../app/services/importExport/readImportFile';
-import {
-  createReferenceDatabase,
-  openUserDatabase,
-} from '../../app/services/storage/openDatabases';
-import {
-  createSeededServices,
-  type SeededServicesOptions,
-} from './createSeededServices';
+import {createImportContext, createImportControl} from './createImportContext';
+import type {SeededServicesOptions} from './createSeededServices';
 import type {TestServices} from './createTestServices';
 
 type FileContent = string | Uint8Array;
@@ -42,10 +33,6 @@ export interface ImportHarness {
   ): Promise<ImportResult>;
 }
 
-export function createImportControl(): ImportControl {
-  return {signal: new AbortController().signal, onProgress: () => undefined};
-}
-
 /** Returns "FR", "US-CA" or "Paris, Texas". */
 export function describePlace({refId, city}: Place): string {
   return city ? `${city.name}, ${city.admin1}` : refId;
@@ -55,16 +42,11 @@ export function describePlace({refId, city}: Place): string {
 export async function createImportHarness(
   options?: SeededServicesOptions,
 ): Promise<ImportHarness> {
-  const services = await createSeededServices(options);
-  const context = {
-    ...services,
-    userDatabase: await openUserDatabase(services.databaseDriver, 'en'),
-    referenceDatabase: createReferenceDatabase(services.databaseDriver),
-  };
+  const context = await createImportContext(options);
 
   async function readSource(content: FileContent): Promise<ImportSource> {
-    const path = `${services.fileSystem.cacheDirectory}/pickedFile`;
-    await services.fileSystem.appendBytes(path, Buffer.from(content));
+    const path = `${context.fileSystem.cacheDirectory}/pickedFile`;
+    await context.fileSystem.appendBytes(path, Buffer.from(content));
     return (await readImportFile(context, path))(null);
   }
 

@@ -27,20 +27,25 @@ const TRIPS_CSV = `Trip,Start,End,Countries,Cities
 Baltic capitals,03/08/2024,11/08/2024,"Estonia, Latvia","Tallinn, Riga"
 Vienna weekend,05/10/2024,06/10/2024,Austria,Vienna`;
 
-async function openImport({page, tap}: AppSession): Promise<void> {
-  await tap(page.getByRole('tab', {name: 'Trips'}));
-  await tap(page.getByRole('button', {name: 'Import from a file'}));
+async function openImport(app: AppSession): Promise<void> {
+  const {page, tap} = app;
+  await tap(page.getByRole('tab', {name: app.t('tabs.trips')}));
+  await tap(page.getByRole('button', {name: app.t('trips.empty.import')}));
 }
 
 async function previewText(app: AppSession, text: string): Promise<void> {
   await openImport(app);
-  await app.page.getByRole('textbox', {name: 'Paste a list'}).fill(text);
-  await app.tap(app.page.getByRole('button', {name: 'Preview import'}));
+  await app.page
+    .getByRole('textbox', {name: app.t('importExport.input.label')})
+    .fill(text);
+  await app.tap(
+    app.page.getByRole('button', {name: app.t('importExport.input.preview')}),
+  );
 }
 
 async function previewList(app: AppSession): Promise<void> {
   await previewText(app, LIST);
-  await app.page.getByText('Your map after this import').waitFor();
+  await app.page.getByText(app.t('importExport.preview.mapCaption')).waitFor();
 }
 
 async function previewFile(
@@ -49,13 +54,18 @@ async function previewFile(
   expectedText: string,
 ): Promise<void> {
   await openImport(app);
-  await app.pickFiles(app.page.getByRole('button', {name: 'Spreadsheet'}), [
-    {
-      name: 'travels',
-      mimeType: 'application/octet-stream',
-      buffer: Buffer.from(content),
-    },
-  ]);
+  await app.pickFiles(
+    app.page.getByRole('button', {
+      name: app.t('importExport.input.spreadsheet'),
+    }),
+    [
+      {
+        name: 'travels',
+        mimeType: 'application/octet-stream',
+        buffer: Buffer.from(content),
+      },
+    ],
+  );
   await app.page.getByText(expectedText).first().waitFor();
 }
 
@@ -69,9 +79,15 @@ export const scenarios: Scenario[] = [
   {
     name: 'progress',
     async prepare(app) {
-      await previewFile(app, TRIPS_CSV, 'Day first');
+      await previewFile(
+        app,
+        TRIPS_CSV,
+        app.t('importExport.dateOrder.dayFirst'),
+      );
       await app.setSwitches({isDatabasePaused: true});
-      await app.tap(app.page.getByText('Day first'));
+      await app.tap(
+        app.page.getByText(app.t('importExport.dateOrder.dayFirst')),
+      );
     },
   },
   {name: 'preview', prepare: previewList},
@@ -79,7 +95,11 @@ export const scenarios: Scenario[] = [
     name: 'preview-rows',
     options: {data: {countries: {JP: 'been', CL: 'lived', IS: 'want'}}},
     async prepare(app) {
-      await previewFile(app, MARKS_CSV, 'Your choice');
+      await previewFile(
+        app,
+        MARKS_CSV,
+        app.t('importExport.preview.sections.questions'),
+      );
       await scrollDown(app, 2000);
     },
   },
@@ -88,20 +108,30 @@ export const scenarios: Scenario[] = [
     async prepare(app) {
       await previewList(app);
       await app.tap(app.page.getByRole('button', {name: 'Valencia'}));
-      await app.page.getByText('people').first().waitFor();
+      await app.page
+        .getByText(app.t('importExport.question.leaveOut'))
+        .first()
+        .waitFor();
     },
   },
   {
     name: 'status-question',
     async prepare(app) {
-      await previewFile(app, MARKS_CSV, 'Your choice');
+      await previewFile(
+        app,
+        MARKS_CSV,
+        app.t('importExport.preview.sections.questions'),
+      );
       await app.tap(app.page.getByRole('button', {name: 'Layover'}));
-      await app.page.getByText('Leave it out').waitFor();
+      await app.page
+        .getByText(app.t('importExport.question.leaveOut'))
+        .waitFor();
     },
   },
   {
     name: 'date-order',
-    prepare: app => previewFile(app, TRIPS_CSV, 'Day first'),
+    prepare: app =>
+      previewFile(app, TRIPS_CSV, app.t('importExport.dateOrder.dayFirst')),
   },
   {
     name: 'polarsteps',
@@ -117,28 +147,50 @@ export const scenarios: Scenario[] = [
   {
     name: 'nothing-new',
     options: {data: {countries: {IT: 'been', ES: 'lived'}}},
-    prepare: app => previewFile(app, 'Italy\nSpain', 'Nothing new to add'),
+    prepare: app =>
+      previewFile(
+        app,
+        'Italy\nSpain',
+        app.t('importExport.preview.nothingNew'),
+      ),
   },
   {
     name: 'result',
     async prepare(app) {
       await previewList(app);
-      await app.tap(app.page.getByRole('button', {name: 'Add to my map'}));
-      await app.page.getByText('Your travels are in').waitFor();
+      await app.tap(
+        app.page.getByRole('button', {
+          name: app.t('importExport.preview.apply'),
+        }),
+      );
+      await app.page.getByText(app.t('importExport.result.title')).waitFor();
     },
   },
   {
     name: 'not-utf8',
     prepare: app =>
-      previewFile(app, Buffer.from('Curaçao', 'latin1'), 'as UTF-8'),
+      previewFile(
+        app,
+        Buffer.from('Curaçao', 'latin1'),
+        app.t('importExport.errors.notUtf8.title'),
+      ),
   },
   {
     name: 'too-many-rows',
-    prepare: app => previewFile(app, 'Peru\n'.repeat(50_001), 'too many rows'),
+    prepare: app =>
+      previewFile(
+        app,
+        'Peru\n'.repeat(50_001),
+        app.t('importExport.errors.tooManyRows.title'),
+      ),
   },
   {
     name: 'spreadsheet-file',
     prepare: app =>
-      previewFile(app, createZipFile({'xl/workbook.xml': ''}), 'as CSV'),
+      previewFile(
+        app,
+        createZipFile({'xl/workbook.xml': ''}),
+        app.t('importExport.errors.spreadsheetFile.title'),
+      ),
   },
 ];

@@ -4,6 +4,7 @@ export const MAX_TEXT_MEGABYTES = 10;
 export const MAX_ROW_COUNT = 50_000;
 export const MAX_ARCHIVE_GIGABYTES = 8;
 
+const NAMES_PER_ROW = 3;
 const MAX_TEXT_BYTES = MAX_TEXT_MEGABYTES * 1024 ** 2;
 const MAX_ARCHIVE_BYTES = MAX_ARCHIVE_GIGABYTES * 1024 ** 3;
 
@@ -22,6 +23,15 @@ export function assertRowCount(rowCount: number): void {
       'tooManyRows',
       `rowCount ${rowCount} exceeds ${MAX_ROW_COUNT}`,
     );
+  }
+}
+
+/** Limits free text, where one line may hold every name. Three names count as one row: "Portland, OR, USA". */
+export function assertNameCount(text: string): void {
+  const separatorPattern = /[,;\n]+/g;
+  let nameCount = 0;
+  while (separatorPattern.test(text)) {
+    assertRowCount(Math.ceil(++nameCount / NAMES_PER_ROW));
   }
 }
 

@@ -34,7 +34,7 @@ interface Reading {
 
 /** A name and two qualifiers ("Portland, OR, USA"), or "Cocos (Keeling) Islands". */
 const MAX_TOKENS_PER_PLACE = 3;
-const MAX_NAME_LENGTH = 120;
+
 const CONJUNCTION_PATTERN = /\s(?:and|und|et|y|e|en|i|и|і|ve|dan|और)\s|[&+/]/i;
 const TWO_LETTER_CODE_PATTERN = /^[a-z]{2}$/i;
 
@@ -214,9 +214,6 @@ function matchTokens(
 
 /** Returns "France and Spain" as its names, and "Denver CO" as a name and each possible qualifier. */
 export function getNameSplits(text: string): string[][] {
-  if (text.length > MAX_NAME_LENGTH) {
-    return [];
-  }
   const words = text.split(/\s+/);
   const splits = [
     text.split(CONJUNCTION_PATTERN).map(name => name.trim()),

@@ -18,6 +18,7 @@ const MAX_DATE_LENGTH = 60;
 /** Spreadsheets store a date as the number of days since this one. */
 const SERIAL_NUMBER_EPOCH = '1899-12-30';
 
+const YEAR_PATTERN = /^(19|20)\d\d$/;
 const TIME_PATTERN = /[T\s,]\s*\d{1,2}:\d{2}.*$/;
 /** The last hexadecimal digit of an Arabic-Indic digit's code point is its value. */
 const ARABIC_DIGIT_PATTERN = /[\u0660-\u0669\u06f0-\u06f9]/g;
@@ -141,8 +142,11 @@ export function parseDate(text: string): DateReadings | null {
 
 /** Returns the year of a date, or the earliest year in text such as "May 2019" or "2018, 2021". */
 export function parseYear(text: string): number | null {
+  if (YEAR_PATTERN.test(text)) {
+    return Number(text);
+  }
   const years = (normalizeDigits(text).match(/\d+/g) ?? [])
-    .filter(digits => /^(19|20)\d\d$/.test(digits))
+    .filter(digits => YEAR_PATTERN.test(digits))
     .map(Number);
   if (years.length > 0) {
     return years.reduce((earliest, year) => Math.min(earliest, year));

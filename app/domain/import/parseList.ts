@@ -1,6 +1,6 @@
 import type {MarkStatus} from '../userData';
 import type {ImportSource, MarkEntry, NameToken} from './importSource';
-import {assertRowCount} from './limits';
+import {assertNameCount, assertRowCount} from './limits';
 import {tokenizeText} from './tokenizeNames';
 import {parseColumnRole} from './vocabulary';
 
@@ -18,15 +18,6 @@ function splitLine(line: string): string[] {
   return line.includes(',') ? line.split(';') : [line];
 }
 
-/** Returns the number of non-blank lines, or of names on the longest line if that is greater. */
-function countRows(lines: readonly string[]): number {
-  const nonBlankLines = lines.filter(line => line.trim() !== '');
-  return nonBlankLines.reduce(
-    (rowCount, line) => Math.max(rowCount, line.split(/[,;]/).length),
-    nonBlankLines.length,
-  );
-}
-
 /**
  * Parses free text. A status or a year at the start of a line applies to that line.
  * On a line of its own it is a heading: a status lasts until the next one, and a
@@ -35,13 +26,18 @@ function countRows(lines: readonly string[]): number {
 export function parseList(text: string): ImportSource {
   const lines = text.split('\n');
   // Counted before the slower tokenizing, so that oversized input is refused at once.
-  assertRowCount(countRows(lines));
+  assertRowCount(lines.filter(line => line.trim() !== '').length);
+  assertNameCount(text);
 
   const marks: MarkEntry[] = [];
   let headingStatus: MarkStatus | null = null;
   let headingYear: number | null = null;
 
   lines.forEach((line, lineIndex) => {
+    if (line.trim() === '') {
+      headingYear = null;
+      return;
+    }
     const segments = splitLine(line.replace(CHECKED_BOX_PATTERN, '')).map(
       tokenizeText,
     );

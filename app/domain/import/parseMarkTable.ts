@@ -12,12 +12,14 @@ const STATUS_ROLES = ['status', 'lived', 'been', 'want'] as const;
 
 /** Reads a status word, a tick or a date. The last two mean `checkedStatus`. */
 function parseStatusCell(cell: string, checkedStatus: MarkStatus): RowStatus {
+  const status = parseStatus(cell);
+  if (status !== undefined) {
+    return {status, year: null};
+  }
   const year = parseYear(cell);
-  const isChecked = year !== null || parseCheckbox(cell) === 'checked';
-  const status = isChecked ? checkedStatus : parseStatus(cell);
-  return status === undefined
-    ? {status: null, unknownStatusLabel: cell, year}
-    : {status, year};
+  return year !== null || parseCheckbox(cell) === 'checked'
+    ? {status: checkedStatus, year}
+    : {status: null, unknownStatusLabel: cell, year};
 }
 
 /** Returns null for a row that says "no", or has no tick in a table with checkbox columns. */

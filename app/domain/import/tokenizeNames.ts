@@ -1,7 +1,10 @@
 import type {NameToken} from './importSource';
+import {assertNameCount} from './limits';
 import {parseYear} from './parseDate';
 import {parseStatus} from './vocabulary';
 
+/** Longer than any place's name. Longer text is cut, and then reported as unmatched. */
+const MAX_NAME_LENGTH = 200;
 const REGIONAL_INDICATOR_A = 0x1f1e6;
 const FLAG_PATTERN = /([\u{1f1e6}-\u{1f1ff}]{2})/u;
 const SEPARATOR_PATTERN = /[,;:\t|()[\]、،؛•·→]|\s[-–—]\s|->/;
@@ -9,6 +12,8 @@ const SEPARATOR_PATTERN = /[,;:\t|()[\]、،؛•·→]|\s[-–—]\s|->/;
 const DECORATION_PATTERN =
   /["“”„«»*_#`!?>。]|[\u2022-\u2027]|[\u2190-\u2bff]|[\u{1f000}-\u{1faff}]|[\u{e0020}-\u{e007f}]|\ufe0f|\u200d/gu;
 const LIST_NUMBER_PATTERN = /^[-–—+.\s]*(\d{1,3}([.\s]+|$))?/;
+/** Most cells are one name without punctuation, which needs no splitting. */
+const PLAIN_NAME_PATTERN = /^[a-z\u00c0-\u024f ]+$/i;
 const TRAILING_DATE_PATTERN = /(^|\s)(\d[\d\s./–-]{3,24})$/;
 
 function getFlagIso2(flag: string): string {
@@ -21,7 +26,11 @@ function getFlagIso2(flag: string): string {
 }
 
 function createToken(fragment: string): NameToken {
-  const plainText = fragment.replace(DECORATION_PATTERN, ' ').trim();
+  const plainText = fragment
+    .trim()
+    .slice(0, MAX_NAME_LENGTH)
+    .replace(DECORATION_PATTERN, ' ')
+    .trim();
   const dateText = TRAILING_DATE_PATTERN.exec(plainText)?.[2] ?? '';
   const year = dateText === '' ? null : parseYear(dateText);
   const text = (
@@ -79,8 +88,15 @@ export function tokenizeCell(cell: string): NameToken[] {
   if (cell === '') {
     return [];
   }
+  if (cell.length <= MAX_NAME_LENGTH && PLAIN_NAME_PATTERN.test(cell)) {
+    return [{text: cell}];
+  }
+
+  assertNameCount(cell);
   const tokens = tokenizeText(cell.replace(/\n/g, ';'));
   const namedTokens = tokens.filter(token => token.text !== '');
   // A cell with no recognizable name stays whole, so that it is reported as unmatched.
-  return namedTokens.length > 0 ? namedTokens : [{text: cell}];
+  return namedTokens.length > 0
+    ? namedTokens
+    : [{text: cell.slice(0, MAX_NAME_LENGTH)}];
 }

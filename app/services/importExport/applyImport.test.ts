@@ -1,10 +1,8 @@
 import {readdirSync} from 'node:fs';
 
 import {CITY_IDS} from '../../../dev/profiles/demoProfile';
-import {
-  createImportControl,
-  createImportHarness,
-} from '../../../dev/testing/importHarness';
+import {createImportControl} from '../../../dev/testing/createImportContext';
+import {createImportHarness} from '../../../dev/testing/importHarness';
 import {createPolarstepsArchive} from '../../../dev/testing/importSamples';
 import {createSolidImage} from '../../../dev/testing/nodeImages';
 import {DEFAULT_CHOICES} from '../../domain/import/importChoices';

@@ -14,7 +14,7 @@ import {getIndexBuilders} from './nameIndexes';
 import {reportProgress} from './reportProgress';
 
 /** The entries that are matched between two chances for the screen to render. */
-const BATCH_SIZE = 200;
+const BATCH_SIZE = 100;
 
 /** Matches every place in `source` against the reference data. */
 export async function matchSource(
