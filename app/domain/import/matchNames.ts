@@ -15,6 +15,7 @@ import {
   findCountryIso2s,
 } from './qualifiers';
 import {isMajorCity, rankPlaces} from './rankPlaces';
+import {MAX_NAME_LENGTH} from './tokenizeNames';
 
 export interface NameMatch
   extends PlaceMatch, Pick<NameToken, 'status' | 'year'> {}
@@ -214,6 +215,9 @@ function matchTokens(
 
 /** Returns "France and Spain" as its names, and "Denver CO" as a name and each possible qualifier. */
 export function getNameSplits(text: string): string[][] {
+  if (text.length >= MAX_NAME_LENGTH) {
+    return [];
+  }
   const words = text.split(/\s+/);
   const splits = [
     text.split(CONJUNCTION_PATTERN).map(name => name.trim()),

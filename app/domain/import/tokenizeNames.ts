@@ -4,7 +4,7 @@ import {parseYear} from './parseDate';
 import {parseStatus} from './vocabulary';
 
 /** Longer than any place's name. Longer text is cut, and then reported as unmatched. */
-const MAX_NAME_LENGTH = 200;
+export const MAX_NAME_LENGTH = 200;
 const REGIONAL_INDICATOR_A = 0x1f1e6;
 const FLAG_PATTERN = /([\u{1f1e6}-\u{1f1ff}]{2})/u;
 const SEPARATOR_PATTERN = /[,;:\t|()[\]、،؛•·→]|\s[-–—]\s|->/;
@@ -26,11 +26,10 @@ function getFlagIso2(flag: string): string {
 }
 
 function createToken(fragment: string): NameToken {
-  const plainText = fragment
-    .trim()
-    .slice(0, MAX_NAME_LENGTH)
-    .replace(DECORATION_PATTERN, ' ')
-    .trim();
+  if (fragment.trim().length >= MAX_NAME_LENGTH) {
+    return {text: fragment.trim().slice(0, MAX_NAME_LENGTH)};
+  }
+  const plainText = fragment.replace(DECORATION_PATTERN, ' ').trim();
   const dateText = TRAILING_DATE_PATTERN.exec(plainText)?.[2] ?? '';
   const year = dateText === '' ? null : parseYear(dateText);
   const text = (
