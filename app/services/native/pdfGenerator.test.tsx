@@ -60,6 +60,17 @@ test('generatePdf rejects with DiskFullError when the file was not written', asy
   );
 });
 
+test('generatePdf removes the partial file of a failed conversion', async () => {
+  generatePDF.mockImplementation(async () => {
+    writeFileSync(`${CachesDirectoryPath}/PDF_4711.pdf`, '%P');
+    throw new Error('PDF conversion timed out');
+  });
+
+  await expect(pdfGenerator.generatePdf(REQUEST)).rejects.toThrow('timed out');
+
+  expect(readdirSync(CachesDirectoryPath)).toEqual([]);
+});
+
 describe('HTML above the size of a data URL', () => {
   const largeRequest = {...REQUEST, html: '旅'.repeat(5_300_000)};
 

@@ -12,6 +12,16 @@ import {type HtmlSource, writeHtmlLoader} from './htmlLoader';
  */
 const MAX_ANDROID_HTML_LENGTH = 5_000_000;
 
+/** Android creates its `PDF_*` output file first, and leaves it behind after a failure. */
+async function removePartialOutput(): Promise<void> {
+  const {cacheDirectory} = fileSystem;
+  for (const {name} of await fileSystem.listDirectory(cacheDirectory)) {
+    if (name.startsWith('PDF_')) {
+      await fileSystem.removePath(`${cacheDirectory}/${name}`);
+    }
+  }
+}
+
 async function printHtml(
   source: HtmlSource,
   {fileName, pageWidth, pageHeight}: PdfRequest,
@@ -27,7 +37,10 @@ async function printHtml(
       bgColor: '#FFFFFF',
       shouldPrintBackgrounds: true,
     }),
-  );
+  ).catch(async error => {
+    await removePartialOutput();
+    throw error;
+  });
   return moveToCache(filePath, `${fileName}.pdf`);
 }
 
