@@ -2,6 +2,7 @@ import {useQueryClient} from '@tanstack/react-query';
 import {useRef, useState} from 'react';
 
 import type {TripDraft} from '../../../domain/trips';
+import type {MarkKind} from '../../../domain/userData';
 import {useSaveOperation} from '../../../hooks/useSaveOperation';
 import {useDatabases} from '../../../providers/DatabasesContext';
 import {QUERY_KEYS} from '../../../providers/queryClient';
@@ -24,6 +25,10 @@ export function useSaveTrip(): TripSaver {
   // A second tap can arrive before the render that disables the button.
   const isSubmittedRef = useRef(false);
 
+  function reloadMarks(kind: MarkKind): Promise<void> {
+    return queryClient.refetchQueries({queryKey: QUERY_KEYS.marks(kind)});
+  }
+
   async function writeDraft(draft: TripDraft): Promise<void> {
     const removedPhotoUris = await saveTrip(userDatabase, draft, {
       createUuid: () => device.createUuid(),
@@ -31,10 +36,8 @@ export function useSaveTrip(): TripSaver {
     });
     await Promise.all([
       queryClient.invalidateQueries({queryKey: QUERY_KEYS.trips}),
-      queryClient.invalidateQueries({
-        queryKey: QUERY_KEYS.allMarks,
-        refetchType: 'all',
-      }),
+      reloadMarks('country'),
+      reloadMarks('city'),
       removePhotoFiles(fileSystem, removedPhotoUris),
     ]);
   }

@@ -3,7 +3,6 @@ import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import type {TripSummary} from '../../../domain/trips';
-import {useCities} from '../../../hooks/useCities';
 import {useFormatters} from '../../../providers/LocaleProvider';
 import {SPACING} from '../../../styles/tokens';
 import {AppText} from '../../../ui/AppText';
@@ -11,11 +10,11 @@ import {Card} from '../../../ui/Card';
 import {Touchable} from '../../../ui/Touchable';
 import {Badge} from '../Badge';
 import {FlagRow} from '../FlagRow';
-import {TripMap} from '../TripMap';
 import {TripPhotoImage} from '../TripPhotoImage';
 import {UpcomingBadge} from '../UpcomingBadge';
 import {useDescribeDates} from '../useDescribeDates';
 import {useTripLabel} from '../useTripLabel';
+import {MapCover} from './MapCover';
 
 interface TripCardProps {
   trip: TripSummary;
@@ -28,9 +27,6 @@ export const TripCard = memo(function TripCardView({
   const {formatNumber} = useFormatters();
   const describeDates = useDescribeDates();
   const label = useTripLabel(trip);
-  const cities = useCities(trip.coverUri ? [] : trip.cityIds);
-  // In a recycled card, the placeholder data is another trip's.
-  const mapCities = cities.isPlaceholderData ? undefined : cities.data;
 
   return (
     <Touchable
@@ -42,7 +38,7 @@ export const TripCard = memo(function TripCardView({
           {trip.coverUri ? (
             <TripPhotoImage localUri={trip.coverUri} />
           ) : (
-            <TripMap countryIso2s={trip.countryIso2s} cities={mapCities} />
+            <MapCover places={trip} />
           )}
           <View style={styles.leadingBadge}>
             <UpcomingBadge trip={trip} />

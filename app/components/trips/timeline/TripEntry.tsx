@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import type {TripSummary} from '../../../domain/trips';
@@ -19,7 +19,9 @@ interface TripEntryProps {
   trip: TripSummary;
 }
 
-export function TripEntry({trip}: TripEntryProps): ReactElement {
+export const TripEntry = memo(function TripEntryView({
+  trip,
+}: TripEntryProps): ReactElement {
   const navigation = useNavigation();
   const describeDates = useDescribeDates();
   const label = useTripLabel(trip);
@@ -52,7 +54,7 @@ export function TripEntry({trip}: TripEntryProps): ReactElement {
       </Touchable>
     </TimelineNode>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {
