@@ -6,7 +6,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {AccessibilityInfo} from 'react-native';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
@@ -68,13 +68,17 @@ export function SnackbarProvider({
   return (
     <AddInsetContext value={addInset}>
       {children}
-      <Toast
-        config={TOAST_CONFIG}
-        position="bottom"
-        avoidKeyboard={false}
-        bottomOffset={bottomInset + SPACING.md}
-        visibilityTime={VISIBILITY_TIME_MS}
-      />
+      {/* `Toast` reads its offset once per message, and this layer follows the inset. */}
+      <View style={[styles.layer, {bottom: bottomInset}]}>
+        <Toast
+          config={TOAST_CONFIG}
+          type="snackbar"
+          position="bottom"
+          avoidKeyboard={false}
+          bottomOffset={SPACING.md}
+          visibilityTime={VISIBILITY_TIME_MS}
+        />
+      </View>
     </AddInsetContext>
   );
 }
@@ -84,3 +88,13 @@ export function useSnackbarInset(height: number): void {
   const addInset = useRequiredContext(AddInsetContext);
   useEffect(() => addInset(height), [addInset, height]);
 }
+
+const styles = StyleSheet.create({
+  layer: {
+    position: 'absolute',
+    top: 0,
+    start: 0,
+    end: 0,
+    pointerEvents: 'box-none',
+  },
+});
