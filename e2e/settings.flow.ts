@@ -9,7 +9,7 @@ test('acceptance check 8: the toggle hides a disputed territory from Search and 
 
   await tap(page.getByRole('switch', {name: 'Disputed territories'}));
   await page.getByRole('switch', {checked: false}).waitFor();
-  await tap(page.getByRole('button', {name: 'Back'}));
+  await tap(page.getByRole('button', {name: 'Back', exact: true}));
 
   await page.getByText('0 / 195 · 0.0%').waitFor();
   await tap(page.getByRole('button', {name: /^Search/}));

@@ -5,6 +5,7 @@ const options = {isOnboarded: false};
 
 export const scenarios: Scenario[] = [
   {name: 'welcome', options},
+  {name: 'welcome-small-phone', options: {...options, width: 320, height: 568}},
   {
     name: 'wallpaper',
     options,

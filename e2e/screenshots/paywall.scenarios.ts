@@ -34,6 +34,11 @@ function createPurchaseScenario(
 
 export const scenarios: Scenario[] = [
   createPriceScenario('ready', {}),
+  {
+    name: 'ready-small-phone',
+    options: {width: 320, height: 568},
+    prepare: openPaywall,
+  },
   createPriceScenario('price-loading', {isBillingPaused: true}),
   createPriceScenario('price-unavailable', {priceError: 'unavailable'}),
   createPriceScenario('price-offline', {isOffline: true}),

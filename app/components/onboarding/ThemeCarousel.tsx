@@ -2,19 +2,18 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 
+import {clamp} from '../../domain/geometry/camera';
 import {useTheme} from '../../providers/ThemeProvider';
 import type {Theme, ThemeId} from '../../styles/theme';
 import {SPACING} from '../../styles/tokens';
 import {TEXT_VARIANTS} from '../../styles/typography';
 import {AppText} from '../../ui/AppText';
+import {MAX_NAME_FONT_SCALE} from '../settings/ThemePreview';
 import {ThemeTile} from '../settings/ThemeTile';
 import {useDynamicThemeNote} from '../settings/useDynamicThemeNote';
 import {useThemeChoices} from '../settings/useThemeChoices';
 
-/** The last visible tile is cut, which shows that the row scrolls. */
-const VISIBLE_TILE_COUNT = 3.6;
-const LARGE_TEXT_VISIBLE_TILE_COUNT = 2.4;
-const LARGE_FONT_SCALE = 1.3;
+const TILE_WIDTH = 108;
 
 interface ThemeCarouselProps {
   /** Differs from the theme in context during the preview of a Pro theme. */
@@ -27,16 +26,11 @@ export function ThemeCarousel({
   onSelect,
 }: ThemeCarouselProps): ReactElement {
   const {t} = useTranslation();
-  const {width, fontScale} = useWindowDimensions();
+  const {fontScale} = useWindowDimensions();
   const themes = useThemeChoices();
   const shownThemeId = useTheme().id;
   const dynamicThemeNote = useDynamicThemeNote();
-  const tileWidth = Math.round(
-    width /
-      (fontScale > LARGE_FONT_SCALE
-        ? LARGE_TEXT_VISIBLE_TILE_COUNT
-        : VISIBLE_TILE_COUNT),
-  );
+  const tileWidth = TILE_WIDTH * clamp(fontScale, 1, MAX_NAME_FONT_SCALE);
 
   function getNote(): string {
     if (shownThemeId !== storedThemeId) {

@@ -6,24 +6,31 @@ import {MARK_STATUSES} from '../../domain/userData';
 import {createThemedStyles} from '../../styles/createThemedStyles';
 import {RADIUS, SHADOWS, SPACING} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
+import {useLayoutSize} from '../map/useLayoutSize';
 import {StatusPill} from '../marks/StatusPill';
 
-/** The app's name and the legend of the map under it. */
+const MIN_HEIGHT_FOR_LEGEND = 160;
+
+/** The app's name and, where the map is tall enough, its legend. */
 export function WelcomeOverlay(): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
+  const [size, handleLayout] = useLayoutSize();
+  const hasLegend = size !== null && size.height >= MIN_HEIGHT_FOR_LEGEND;
   return (
-    <View style={styles.overlay}>
+    <View onLayout={handleLayout} style={styles.overlay}>
       <View style={[styles.plate, styles.name]}>
         <AppText variant="heading" maxFontSizeMultiplier={1}>
           {t('common.appName')}
         </AppText>
       </View>
-      <View aria-hidden style={[styles.plate, styles.legend]}>
-        {MARK_STATUSES.map(status => (
-          <StatusPill key={status} status={status} />
-        ))}
-      </View>
+      {hasLegend && (
+        <View aria-hidden style={[styles.plate, styles.legend]}>
+          {MARK_STATUSES.map(status => (
+            <StatusPill key={status} status={status} />
+          ))}
+        </View>
+      )}
     </View>
   );
 }

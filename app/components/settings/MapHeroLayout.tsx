@@ -9,7 +9,7 @@ import {RADIUS, SHADOWS, SPACING} from '../../styles/tokens';
 import {StaticMap} from '../map/StaticMap';
 import {HERO_FRAME, PREVIEW_STATUSES} from './previewMap';
 
-const MIN_MAP_HEIGHT = 132;
+const MIN_MAP_HEIGHT = 108;
 
 interface MapHeroLayoutProps {
   /** The theme of the map and of `overlay`. */
@@ -42,6 +42,7 @@ export function MapHeroLayout({
       <View style={styles.panel}>
         <ScrollView
           alwaysBounceVertical={false}
+          persistentScrollbar
           contentContainerStyle={styles.content}>
           {children}
         </ScrollView>

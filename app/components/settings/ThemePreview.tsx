@@ -11,6 +11,8 @@ import {ProBadge} from '../../ui/ProBadge';
 import {StaticMap} from '../map/StaticMap';
 import {PREVIEW_STATUSES, THUMBNAIL_FRAME} from './previewMap';
 
+export const MAX_NAME_FONT_SCALE = 1.5;
+
 interface ThemePreviewProps {
   isSelected: boolean;
   isLocked: boolean;
@@ -37,7 +39,7 @@ export function ThemePreview({
       </View>
       <AppText
         variant="captionStrong"
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
         style={styles.name}>
         {t(`settings.themes.${id}`)}
       </AppText>
