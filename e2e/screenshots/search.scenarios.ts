@@ -13,11 +13,11 @@ async function markResult(
   name: string,
 ): Promise<void> {
   await app.page.getByRole('searchbox').fill(query);
-  await app.tap(getPlaceRow(app, name));
+  await app.tap(getPlaceRow(app, name).getByTestId('highlight'));
 }
 
 export const scenarios: Scenario[] = [
-  {name: 'intro', prepare: openSearch},
+  {name: 'empty', prepare: openSearch},
   {
     name: 'results',
     options: {

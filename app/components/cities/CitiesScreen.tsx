@@ -5,9 +5,8 @@ import {StyleSheet, View} from 'react-native';
 
 import {TopBar} from '../../navigation/TopBar';
 import {SPACING} from '../../styles/tokens';
-import {ErrorState} from '../../ui/ErrorState';
 import {FloatingAddButton} from '../../ui/FloatingAddButton';
-import {LoadingState} from '../../ui/LoadingState';
+import {PendingQueries} from '../../ui/PendingQueries';
 import {Screen} from '../../ui/Screen';
 import {TabTitle} from '../../ui/TabTitle';
 import {useListedCities} from '../places/useListedCities';
@@ -17,7 +16,8 @@ import {CityGroupList} from './CityGroupList';
 export function CitiesScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {data: cities, isError, isFetching, refetch} = useListedCities();
+  const citiesQuery = useListedCities();
+  const cities = citiesQuery.data;
 
   function openCitySearch(): void {
     navigation.navigate('CitySearch');
@@ -38,10 +38,8 @@ export function CitiesScreen(): ReactElement {
       <View style={styles.title}>
         <TabTitle title={t('tabs.cities')} />
       </View>
-      {isFetching ? (
-        <LoadingState />
-      ) : isError ? (
-        <ErrorState onRetry={refetch} />
+      {!cities || citiesQuery.isPlaceholderData ? (
+        <PendingQueries queries={[citiesQuery]} />
       ) : (
         <CitiesEmptyState onSearch={openCitySearch} />
       )}

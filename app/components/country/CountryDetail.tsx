@@ -13,8 +13,7 @@ import {
 } from '../../ui/CardList';
 import {HERO_SCROLL_OFFSET} from '../../ui/DetailHero';
 import {DetailToolbar} from '../../ui/DetailToolbar';
-import {ErrorState} from '../../ui/ErrorState';
-import {LoadingState} from '../../ui/LoadingState';
+import {PendingQueries} from '../../ui/PendingQueries';
 import {Screen} from '../../ui/Screen';
 import {usePlaceActions} from '../places/usePlaceActions';
 import {CountryHero} from './CountryHero';
@@ -84,11 +83,7 @@ export function CountryDetail({
           </View>
         }
         ListFooterComponent={
-          content.isError ? (
-            <ErrorState onRetry={content.refetch} />
-          ) : content.isLoaded ? null : (
-            <LoadingState />
-          )
+          content.isLoaded ? null : <PendingQueries queries={content.queries} />
         }
       />
       {chooser}

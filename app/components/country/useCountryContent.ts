@@ -1,4 +1,4 @@
-import {useQuery} from '@tanstack/react-query';
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useMemo} from 'react';
 
 import {sortCitiesByName} from '../../domain/cityGroups';
@@ -19,8 +19,7 @@ export interface CountryContent {
   visits: readonly UnescoVisit[];
   /** Until this is true, the lists may be incomplete. */
   isLoaded: boolean;
-  isError: boolean;
-  refetch: () => void;
+  queries: readonly UseQueryResult[];
 }
 
 export function useCountryContent(
@@ -63,7 +62,6 @@ export function useCountryContent(
     sites,
     visits,
     isLoaded: queries.every(query => query.data !== undefined),
-    isError: queries.some(query => query.isError),
-    refetch: () => queries.forEach(query => query.refetch()),
+    queries,
   };
 }

@@ -12,13 +12,11 @@ import type {PlaceActions} from './usePlaceActions';
 interface CityRowProps {
   city: City;
   actions: PlaceActions;
-  /** Makes the row a search result, which also names the country. */
-  query?: string;
-  alternateName?: string | null;
   hasChevron?: boolean;
   isSelected?: boolean;
 }
 
+/** A city in a list that names its country. */
 export const CityRow = memo(function CityRowView({
   city,
   hasChevron,
@@ -32,7 +30,7 @@ export const CityRow = memo(function CityRowView({
     <PlaceRow
       {...rowProps}
       target={createCityTarget(city)}
-      subtitle={rowProps.query === undefined ? city.admin1 : location}
+      subtitle={city.admin1}
       location={location}
       detailLabel={
         hasChevron

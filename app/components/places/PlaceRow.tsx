@@ -22,9 +22,10 @@ const MIN_INLINE_WIDTH = 290;
 
 interface PlaceRowProps {
   target: MarkTarget;
-  subtitle: string | null;
   /** The subtitle of the status chooser. */
   location: string;
+  /** Defaults to `location`. */
+  subtitle?: string | null;
   actions: PlaceActions;
   /** Makes the row a search result: it gains a flag, and `query` is highlighted. */
   query?: string;
@@ -37,8 +38,8 @@ interface PlaceRowProps {
 /** A country, region or city with its status. A tap cycles it, and a long press opens the chooser. */
 export function PlaceRow({
   target,
-  subtitle,
   location,
+  subtitle = location,
   actions,
   query,
   alternateName = null,

@@ -4,12 +4,11 @@ import {useTranslation} from 'react-i18next';
 import type {ScreenProps} from '../../navigation/routes';
 import {useLocale} from '../../providers/LocaleProvider';
 import {getCountryName} from '../../services/reference/countries';
-import {ErrorState} from '../../ui/ErrorState';
-import {LoadingState} from '../../ui/LoadingState';
+import {PendingQueries} from '../../ui/PendingQueries';
 import {CityResults} from './CityResults';
-import {RecentSearches} from './RecentSearches';
+import {POPULAR_CITY_IDS} from './popularCities';
 import {SearchFrame} from './SearchFrame';
-import {isSearchBlank, useCitySearch} from './useCitySearch';
+import {useCitySearch} from './useCitySearch';
 
 export function CitySearchScreen({
   route,
@@ -18,17 +17,7 @@ export function CitySearchScreen({
   const locale = useLocale();
   const countryIso2 = route.params?.countryIso2;
   const [query, setQuery] = useState('');
-  const {data: result, isError, refetch} = useCitySearch(query, countryIso2);
-
-  function renderContent(): ReactElement {
-    if (!countryIso2 && isSearchBlank(query, result)) {
-      return <RecentSearches onSelect={setQuery} />;
-    }
-    if (isError) {
-      return <ErrorState onRetry={refetch} />;
-    }
-    return result ? <CityResults result={result} /> : <LoadingState />;
-  }
+  const citySearch = useCitySearch(query, countryIso2, POPULAR_CITY_IDS);
 
   return (
     <SearchFrame
@@ -43,7 +32,15 @@ export function CitySearchScreen({
       onChangeQuery={setQuery}
       // The keyboard would cover the country's largest cities.
       autoFocus={!countryIso2}>
-      {renderContent()}
+      {citySearch.data ? (
+        <CityResults
+          result={citySearch.data}
+          isWithinCountry={countryIso2 !== undefined}
+          onChangeQuery={setQuery}
+        />
+      ) : (
+        <PendingQueries queries={[citySearch]} />
+      )}
     </SearchFrame>
   );
 }

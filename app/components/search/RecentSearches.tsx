@@ -1,11 +1,9 @@
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {StyleSheet} from 'react-native';
 
-import {MIN_TOUCH_SIZE, SPACING} from '../../styles/tokens';
+import {MIN_TOUCH_SIZE} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
-import {EmptyState} from '../../ui/EmptyState';
 import {Icon} from '../../ui/Icon';
 import {ListRow} from '../../ui/ListRow';
 import {RowGroup} from '../../ui/RowGroup';
@@ -17,34 +15,18 @@ interface RecentSearchesProps {
   onSelect: (query: string) => void;
 }
 
-/** The content under an empty search field: the recent searches, or how to start. */
 export const RecentSearches = memo(function RecentSearchesView({
   onSelect,
 }: RecentSearchesProps): ReactElement | null {
   const {t} = useTranslation();
-  const {bottom} = useSafeAreaInsets();
-  const {data: searches = [], isPending} = useRecentSearches();
+  const {data: searches = []} = useRecentSearches();
   const {clearSearches} = useRecentSearchActions();
 
-  if (isPending) {
+  if (searches.length === 0) {
     return null;
   }
-  if (searches.length === 0) {
-    return (
-      <EmptyState
-        icon="map-search-outline"
-        title={t('search.introTitle')}
-        message={t('search.introMessage')}
-      />
-    );
-  }
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[
-        styles.content,
-        {paddingBottom: bottom + SPACING.xl},
-      ]}>
+    <>
       <SectionHeader
         title={t('search.recent')}
         trailing={
@@ -71,12 +53,11 @@ export const RecentSearches = memo(function RecentSearchesView({
           />
         ))}
       </RowGroup>
-    </ScrollView>
+    </>
   );
 });
 
 const styles = StyleSheet.create({
-  content: {paddingHorizontal: SPACING.lg},
   clearButton: {
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,

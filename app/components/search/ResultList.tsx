@@ -16,6 +16,9 @@ import {SectionHeader} from '../../ui/SectionHeader';
 
 const PREVIEW_ROW_COUNT = 4;
 
+/** One row beyond the viewport, in points: each keystroke re-renders every mounted row. */
+const DRAW_DISTANCE = 60;
+
 /** Longer than the interval between keystrokes, so a screen reader announces only the final count. */
 const ANNOUNCEMENT_DELAY_MS = 1000;
 
@@ -27,10 +30,16 @@ export interface ResultGroup {
 interface ResultListProps {
   query: string;
   groups: readonly ResultGroup[];
+  /** Drawn above the groups. */
+  header?: ReactElement;
 }
 
 /** Each group but the last shows its first rows and "Show more", so none hides the groups below. */
-export function ResultList({query, groups}: ResultListProps): ReactElement {
+export function ResultList({
+  query,
+  groups,
+  header,
+}: ResultListProps): ReactElement {
   const {t} = useTranslation();
   const {bottom} = useSafeAreaInsets();
   const listRef = useRef<CardListRef>(null);
@@ -39,6 +48,9 @@ export function ResultList({query, groups}: ResultListProps): ReactElement {
 
   useEffect(() => {
     listRef.current?.scrollToOffset({offset: 0, animated: false});
+    if (query.trim() === '') {
+      return;
+    }
     const timer = setTimeout(
       () =>
         AccessibilityInfo.announceForAccessibility(
@@ -91,6 +103,8 @@ export function ResultList({query, groups}: ResultListProps): ReactElement {
           createSection(group, index === length - 1),
         )}
       bottomPadding={bottom + SNACKBAR_CLEARANCE}
+      drawDistance={DRAW_DISTANCE}
+      ListHeaderComponent={header}
       onScrollBeginDrag={Keyboard.dismiss}
     />
   );

@@ -1,36 +1,50 @@
 import {useNavigation} from '@react-navigation/native';
-import {memo, type ReactElement} from 'react';
+import {memo, useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {searchItems} from '../../domain/itemSearch';
+import {createItemIndex, searchItems} from '../../domain/itemSearch';
+import type {TripSummary} from '../../domain/trips';
+import type {WishItem} from '../../domain/userData';
 import {useSetting} from '../../hooks/useSettings';
 import {useFormatters, useLocale} from '../../providers/LocaleProvider';
 import {searchCountries} from '../../services/reference/countries';
-import {CountryResultRow} from './CountryResultRow';
-import {createCityRows} from './createCityRows';
 import {ItemResultRow} from './ItemResultRow';
+import {createCityRows, createCountryRows} from './placeRows';
+import {RecentSearches} from './RecentSearches';
 import {ResultList} from './ResultList';
 import type {CitySearchResult} from './useCitySearch';
-import type {ItemIndexes} from './useItemIndexes';
 import {useResultActions} from './useResultActions';
 
-interface SearchResultsProps extends ItemIndexes {
+interface SearchResultsProps {
+  trips: readonly TripSummary[];
+  wishItems: readonly WishItem[];
   cityResult: CitySearchResult;
+  onChangeQuery: (query: string) => void;
 }
 
 /** Every group answers the query of `cityResult`, so all of them change in the same frame. */
 export const SearchResults = memo(function SearchResultsView({
   cityResult,
-  tripIndex,
-  wishIndex,
+  trips,
+  wishItems,
+  onChangeQuery,
 }: SearchResultsProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const locale = useLocale();
   const {formatDateRange} = useFormatters();
   const showDisputed = useSetting('showDisputed');
-  const {query} = cityResult;
+  const {query, matches} = cityResult;
+  const isBlank = query.trim() === '';
   const {actions, chooser, handleOpenResult} = useResultActions(query);
+  const tripIndex = useMemo(
+    () => createItemIndex(trips, trip => trip.name),
+    [trips],
+  );
+  const wishIndex = useMemo(
+    () => createItemIndex(wishItems, wish => wish.title),
+    [wishItems],
+  );
 
   const countryMatches = searchCountries(query, {locale, showDisputed});
   // Only a match on the displayed name can be highlighted in a trip's or an item's row.
@@ -40,13 +54,8 @@ export const SearchResults = memo(function SearchResultsView({
       .map(match => match.country.iso2),
   );
 
-  const countryRows = countryMatches.map(match => ({
-    key: match.country.iso2,
-    type: 'country',
-    render: () => (
-      <CountryResultRow match={match} query={query} actions={actions} />
-    ),
-  }));
+  const rowContext = {query, actions, locale, t};
+  const countryRows = createCountryRows(countryMatches, rowContext);
   const tripRows = searchItems(tripIndex, query, matchedIso2s).map(trip => ({
     key: trip.id,
     type: 'item',
@@ -86,11 +95,14 @@ export const SearchResults = memo(function SearchResultsView({
     <>
       <ResultList
         query={query}
+        header={
+          isBlank ? <RecentSearches onSelect={onChangeQuery} /> : undefined
+        }
         groups={[
           {title: t('search.groups.countries'), rows: countryRows},
           {
-            title: t('search.groups.cities'),
-            rows: createCityRows(cityResult, actions),
+            title: t(isBlank ? 'search.popularCities' : 'search.groups.cities'),
+            rows: createCityRows(matches, rowContext),
           },
           {title: t('search.groups.trips'), rows: tripRows},
           {title: t('search.groups.wishlist'), rows: wishRows},

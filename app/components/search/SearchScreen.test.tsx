@@ -1,7 +1,11 @@
 import {act, screen, waitFor, within} from '@testing-library/react-native';
 
 import {CITY_IDS} from '../../../dev/profiles/demoProfile';
-import {enterQuery, renderSearch} from '../../../dev/testing/placeSteps';
+import {
+  enterQuery,
+  renderSearch,
+  searchFor,
+} from '../../../dev/testing/placeSteps';
 import {getMarks} from '../../services/storage/markRepository';
 
 const PARIS_ROW = /^Paris, Île-de-France, France/;
@@ -21,7 +25,7 @@ function getRecentQueries() {
 
 async function searchAndMarkParis(options) {
   const app = await renderSearch(options);
-  enterQuery('par');
+  await searchFor('par');
   await app.user.press(await screen.findByLabelText(PARIS_ROW));
   await screen.findByText('Paris marked Been');
   return app;
@@ -29,7 +33,7 @@ async function searchAndMarkParis(options) {
 
 test('acceptance check 4: four taps cycle Kyoto through Been, Want, Lived and none', async () => {
   const {user} = await renderSearch();
-  enterQuery('kyoto');
+  await searchFor('kyoto');
   let row = await screen.findByLabelText('Kyoto, Kyoto, Japan, Not marked');
 
   for (const status of ['Been', 'Want', 'Lived', 'Not marked']) {
@@ -43,7 +47,7 @@ test('acceptance check 4: four taps cycle Kyoto through Been, Want, Lived and no
 test('acceptance check 8: a hidden disputed territory is not found', async () => {
   await renderSearch({settings: {showDisputed: false}});
 
-  enterQuery('kosov');
+  await searchFor('kosov');
 
   await screen.findByRole('heading', {name: 'Cities'});
   expect(screen.queryByLabelText(/Kosovo, (Europe|Not marked)/)).toBeNull();
@@ -61,7 +65,7 @@ test('acceptance check 8: the total stays 195 with disputed territories hidden',
 test('finds a disputed territory by default', async () => {
   await renderSearch();
 
-  enterQuery('kosov');
+  await searchFor('kosov');
 
   expect(
     await screen.findByLabelText(
@@ -72,9 +76,9 @@ test('finds a disputed territory by default', async () => {
 
 test('acceptance check 9: "par" is first in recent searches after opening Paris', async () => {
   const {user} = await renderSearch();
-  enterQuery('kyo');
+  await searchFor('kyo');
   await user.press(await screen.findByLabelText(/^Kyoto, Kyoto/));
-  enterQuery('par');
+  await searchFor('par');
   await user.press(await screen.findByLabelText('Show Paris in France'));
   await screen.findByRole('heading', {name: 'Neighbours'});
   await user.press(screen.getByRole('button', {name: 'Back'}));
@@ -99,7 +103,7 @@ test.each([
 ])('"%s" finds %s and highlights "%s"', async (query, label, highlight) => {
   await renderSearch();
 
-  enterQuery(query);
+  await searchFor(query);
 
   const [row] = await screen.findAllByLabelText(label);
   expect(within(row).getByTestId('highlight')).toHaveTextContent(highlight);
@@ -108,7 +112,7 @@ test.each([
 test('tells the Plymouths apart by region and country', async () => {
   await renderSearch();
 
-  enterQuery('plymouth');
+  await searchFor('plymouth');
 
   await screen.findByLabelText(/^Plymouth, England, United Kingdom/);
   expect(
@@ -132,12 +136,12 @@ test.each([
 
 test('treats only spaces as an empty query', async () => {
   await renderSearch();
-  enterQuery('par');
+  await searchFor('par');
   await screen.findByLabelText(PARIS_ROW);
 
   enterQuery('   ');
 
-  expect(await screen.findByText('Where to?')).toBeOnTheScreen();
+  expect(await screen.findByText('Popular cities')).toBeOnTheScreen();
 });
 
 test('a slow earlier query does not replace a later result', async () => {
@@ -187,7 +191,7 @@ test('groups the results as countries, cities, trips and wishlist', async () => 
     },
   });
 
-  enterQuery('monaco');
+  await searchFor('monaco');
 
   await screen.findByRole('heading', {name: 'Countries'});
   expect(
@@ -197,7 +201,7 @@ test('groups the results as countries, cities, trips and wishlist', async () => 
 
 test('"Show more" reveals the rest of a group', async () => {
   const {user} = await renderSearch({data: {trips: [SPRING_TRIP]}});
-  enterQuery('par');
+  await searchFor('par');
   const showMore = await screen.findByLabelText('Show 46 more');
 
   await user.press(showMore);
@@ -207,7 +211,7 @@ test('"Show more" reveals the rest of a group', async () => {
 
 test('opens a trip result', async () => {
   const {user} = await renderSearch({data: {trips: [SPRING_TRIP]}});
-  enterQuery('spring in');
+  await searchFor('spring in');
 
   await user.press(await screen.findByLabelText(/^Spring in Paris, /));
 
@@ -216,7 +220,7 @@ test('opens a trip result', async () => {
 
 test('opens a wishlist result in the editor', async () => {
   const {user} = await renderSearch({data: {wishItems: [PARAGLIDING]}});
-  enterQuery('paragl');
+  await searchFor('paragl');
 
   await user.press(
     await screen.findByLabelText('Paraglide over Pokhara, Nepal'),
@@ -228,7 +232,7 @@ test('opens a wishlist result in the editor', async () => {
 test('finds a wishlist item by its country', async () => {
   await renderSearch({data: {wishItems: [PARAGLIDING]}});
 
-  enterQuery('nepal');
+  await searchFor('nepal');
 
   const row = await screen.findByLabelText('Paraglide over Pokhara, Nepal');
   expect(within(row).getByTestId('highlight')).toHaveTextContent('Nepal');
@@ -238,7 +242,7 @@ test('clears a microstate from its row', async () => {
   const {user, database} = await renderSearch({
     data: {countries: {TV: 'been'}},
   });
-  enterQuery('tuvalu');
+  await searchFor('tuvalu');
   await user.longPress(await screen.findByLabelText('Tuvalu, Oceania, Been'));
 
   await user.press(screen.getByRole('button', {name: 'Clear'}));
@@ -258,7 +262,7 @@ test('Undo restores the previous status of a city', async () => {
   const {user} = await renderSearch({
     data: {cities: {[CITY_IDS.paris]: ['lived', 2012]}},
   });
-  enterQuery('paris');
+  await searchFor('paris');
   await user.press(await screen.findByLabelText(PARIS_ROW));
 
   await user.press(await screen.findByText('Undo'));
@@ -270,12 +274,13 @@ test('Undo restores the previous status of a city', async () => {
 
 test('does not save a query whose results were not opened', async () => {
   const {user} = await renderSearch();
-  enterQuery('par');
+  await searchFor('par');
   await screen.findByLabelText(PARIS_ROW);
 
   await user.press(screen.getByLabelText('Clear text'));
 
-  expect(await screen.findByText('Where to?')).toBeOnTheScreen();
+  await screen.findByText('Popular cities');
+  expect(screen.queryByText('Recent searches')).toBeNull();
 });
 
 test('recent searches survive a restart', async () => {
@@ -302,7 +307,8 @@ test('Clear removes the recent searches', async () => {
 
   await user.press(await screen.findByLabelText('Clear recent searches'));
 
-  expect(await screen.findByText('Where to?')).toBeOnTheScreen();
+  await screen.findByText('Recent searches cleared');
+  expect(screen.queryByTestId('recent-search')).toBeNull();
 });
 
 test('Retry shows the results after a failed read', async () => {

@@ -1,37 +1,20 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {ErrorState} from '../../ui/ErrorState';
-import {LoadingState} from '../../ui/LoadingState';
-import {RecentSearches} from './RecentSearches';
+import {PendingQueries} from '../../ui/PendingQueries';
+import {useTrips} from '../trips/useTrips';
+import {useWishItems} from '../wishlist/useWishItems';
+import {POPULAR_CITY_IDS} from './popularCities';
 import {SearchFrame} from './SearchFrame';
 import {SearchResults} from './SearchResults';
-import {isSearchBlank, useCitySearch} from './useCitySearch';
-import {useItemIndexes} from './useItemIndexes';
+import {useCitySearch} from './useCitySearch';
 
 export function SearchScreen(): ReactElement {
   const {t} = useTranslation();
   const [query, setQuery] = useState('');
-  const citySearch = useCitySearch(query);
-  const items = useItemIndexes();
-
-  function handleRetry(): void {
-    citySearch.refetch();
-    items.refetch();
-  }
-
-  function renderContent(): ReactElement {
-    if (isSearchBlank(query, items.indexes && citySearch.data)) {
-      return <RecentSearches onSelect={setQuery} />;
-    }
-    if (citySearch.isError || items.isError) {
-      return <ErrorState onRetry={handleRetry} />;
-    }
-    if (!citySearch.data || !items.indexes) {
-      return <LoadingState />;
-    }
-    return <SearchResults cityResult={citySearch.data} {...items.indexes} />;
-  }
+  const citySearch = useCitySearch(query, undefined, POPULAR_CITY_IDS);
+  const trips = useTrips();
+  const wishItems = useWishItems();
 
   return (
     <SearchFrame
@@ -39,7 +22,16 @@ export function SearchScreen(): ReactElement {
       query={query}
       onChangeQuery={setQuery}
       autoFocus>
-      {renderContent()}
+      {citySearch.data && trips.data && wishItems.data ? (
+        <SearchResults
+          cityResult={citySearch.data}
+          trips={trips.data}
+          wishItems={wishItems.data}
+          onChangeQuery={setQuery}
+        />
+      ) : (
+        <PendingQueries queries={[citySearch, trips, wishItems]} />
+      )}
     </SearchFrame>
   );
 }

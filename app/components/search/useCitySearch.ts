@@ -8,6 +8,7 @@ import type {CityMatch} from '../../domain/places';
 import {useSetting} from '../../hooks/useSettings';
 import {useDatabases} from '../../providers/DatabasesContext';
 import {
+  getCitiesByIds,
   getLargestCities,
   searchCities,
 } from '../../services/storage/cityRepository';
@@ -20,35 +21,36 @@ export interface CitySearchResult {
 
 /**
  * Each query has its own cache key, so a slow earlier search never replaces a later one.
- * A blank `query` gives the largest cities of `countryIso2`, or nothing without a country.
+ * A blank `query` gives the largest cities of `countryIso2`, or without a country those of `suggestedCityIds`.
  */
 export function useCitySearch(
   query: string,
   countryIso2?: string,
+  suggestedCityIds: readonly number[] = [],
 ): UseQueryResult<CitySearchResult> {
   const {referenceDatabase} = useDatabases();
   const showDisputed = useSetting('showDisputed');
 
   async function findMatches(): Promise<CityMatch[]> {
-    if (countryIso2 && query.trim() === '') {
-      const cities = await getLargestCities(referenceDatabase, countryIso2);
+    if (query.trim() === '') {
+      const cities = await (countryIso2
+        ? getLargestCities(referenceDatabase, countryIso2)
+        : getCitiesByIds(referenceDatabase, suggestedCityIds));
       return cities.map(city => ({city, alternateName: null}));
     }
     return searchCities(referenceDatabase, {query, countryIso2, showDisputed});
   }
 
   return useQuery({
-    queryKey: ['citySearch', query, countryIso2, showDisputed],
+    queryKey: [
+      'citySearch',
+      query,
+      countryIso2,
+      showDisputed,
+      suggestedCityIds,
+    ],
     queryFn: async () => ({query, matches: await findMatches()}),
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
-}
-
-/** Also true while `result` still answers a blank query, so the first keystroke flashes no empty list. */
-export function isSearchBlank(
-  query: string,
-  result: CitySearchResult | undefined,
-): boolean {
-  return query.trim() === '' || result?.query.trim() === '';
 }
