@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -17,7 +17,9 @@ interface StatusPillProps {
 }
 
 /** Shows a status, or invites a mark. The row around it handles the press. */
-export function StatusPill({status}: StatusPillProps): ReactElement {
+export const StatusPill = memo(function StatusPillView({
+  status,
+}: StatusPillProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   return (
@@ -35,7 +37,7 @@ export function StatusPill({status}: StatusPillProps): ReactElement {
       </AppText>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   pill: {
