@@ -53,6 +53,9 @@ function createSignedInScenario(
     options: PRO_USER,
     async prepare(app) {
       await openSettingsAndSignIn(app);
+      await getByKey(app, 'backup.account.signedIn').evaluate(element =>
+        element.scrollIntoView({block: 'center'}),
+      );
       await arrange?.(app);
       await tapByKey(app, buttonKey);
       await getByKey(app, expectedKey).waitFor();
