@@ -42,7 +42,7 @@ export function layOutContents(
   return paginateBlocks(
     title,
     [
-      ...createTextBlocks(context, 'title', title),
+      ...createTextBlocks(context, 'title', title, 44),
       ...entries.map((entry, index) => ({
         ...createEntryBlock(context, entry),
         spaceBefore: index === 0 ? 18 : 0,

@@ -65,3 +65,17 @@ export function paginateBlocks(
   });
   return pages;
 }
+
+/** Returns the pages of both sections, or a single page if they fit on one. */
+export function joinSections(
+  firstPages: readonly Page[],
+  secondPages: readonly Page[],
+  paper: Paper,
+): Page[] {
+  const pages = [...firstPages, ...secondPages];
+  const blocks = pages.flatMap(page => page.blocks);
+  return pages.length > 1 &&
+    measureBlocks(blocks) <= getContentSize(paper).height
+    ? [{title: pages[0].title, blocks}]
+    : pages;
+}

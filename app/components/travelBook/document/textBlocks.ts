@@ -40,10 +40,11 @@ export function createTextBlocks(
   const {fontSize, lineHeight} = TEXT_STYLES[styleName];
   const width = getContentSize(context.paper).width * WRAP_WIDTH_RATIO;
   const direction = getDirection(text, context);
-  return wrapText(text, width / fontSize).map((line, index) => ({
+  return wrapText(text, width / fontSize).map((line, index, lines) => ({
     height: lineHeight,
     spaceBefore: index === 0 ? spaceBefore : 0,
-    keepsWithNext: index === 0,
+    // Neither the first nor the last line of a paragraph stands alone on a page.
+    keepsWithNext: index === 0 || index === lines.length - 2,
     render: () =>
       markup`<p class="line ${styleName}" dir="${direction}">${line}</p>`,
   }));
