@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {DeviceEventEmitter, Platform} from 'react-native';
 
 import {CITY_IDS} from '../../../dev/profiles/demoProfile';
 import {renderTripsTab} from '../../../dev/testing/tripScreens';
@@ -214,6 +215,16 @@ test('closing with unsaved edits asks first and can keep them', async () => {
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Holiday');
 });
+
+if (Platform.OS === 'android') {
+  test('the back button asks before discarding unsaved edits', async () => {
+    await renderNewTrip();
+
+    await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+}
 
 test('closing without edits does not ask', async () => {
   const app = await renderSavedTrip();

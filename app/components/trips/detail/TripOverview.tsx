@@ -13,6 +13,7 @@ import {Flag} from '../../../ui/Flag';
 import {Icon} from '../../../ui/Icon';
 import {ListRow} from '../../../ui/ListRow';
 import {SectionHeader} from '../../../ui/SectionHeader';
+import {MapCard} from '../MapCard';
 import {TripMap} from '../TripMap';
 import {UpcomingBadge} from '../UpcomingBadge';
 import {useDescribeDates} from '../useDescribeDates';
@@ -46,9 +47,9 @@ export function TripOverview({
       </View>
 
       {hasPlaces && trip.coverUri !== null && (
-        <Card style={styles.map}>
+        <MapCard style={styles.map}>
           <TripMap countryIso2s={trip.countryIso2s} cities={cities} />
-        </Card>
+        </MapCard>
       )}
 
       <SectionHeader

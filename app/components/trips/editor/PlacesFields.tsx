@@ -12,11 +12,11 @@ import {
 } from '../../../domain/trips';
 import {useCities} from '../../../hooks/useCities';
 import {SPACING} from '../../../styles/tokens';
-import {Card} from '../../../ui/Card';
 import {Chip} from '../../../ui/Chip';
 import {FieldLabel} from '../../../ui/FieldLabel';
 import {Icon} from '../../../ui/Icon';
 import {CountriesField} from '../../countryPicker/CountriesField';
+import {MapCard} from '../MapCard';
 import {TripMap} from '../TripMap';
 import {CityPickerSheet} from './CityPickerSheet';
 import {PropagationNotice} from './PropagationNotice';
@@ -81,7 +81,7 @@ export function PlacesFields({
         </View>
       </View>
       {countryIso2s.length > 0 && (
-        <Card>
+        <MapCard>
           <View style={styles.map}>
             <TripMap countryIso2s={countryIso2s} cities={cities} />
           </View>
@@ -90,7 +90,7 @@ export function PlacesFields({
             savedPlaces={savedPlaces}
             cities={cities}
           />
-        </Card>
+        </MapCard>
       )}
       {isPickerOpen && (
         <CityPickerSheet

@@ -6,10 +6,10 @@ import type {TripSummary} from '../../../domain/trips';
 import {useFormatters} from '../../../providers/LocaleProvider';
 import {SPACING} from '../../../styles/tokens';
 import {AppText} from '../../../ui/AppText';
-import {Card} from '../../../ui/Card';
 import {Touchable} from '../../../ui/Touchable';
 import {Badge} from '../Badge';
 import {FlagRow} from '../FlagRow';
+import {MapCard} from '../MapCard';
 import {TripPhotoImage} from '../TripPhotoImage';
 import {UpcomingBadge} from '../UpcomingBadge';
 import {useDescribeDates} from '../useDescribeDates';
@@ -33,7 +33,7 @@ export const TripCard = memo(function TripCardView({
       aria-label={label}
       onPress={() => navigation.navigate('TripDetail', {tripId: trip.id})}
       style={styles.target}>
-      <Card>
+      <MapCard>
         <View style={styles.cover}>
           {trip.coverUri ? (
             <TripPhotoImage localUri={trip.coverUri} />
@@ -51,17 +51,17 @@ export const TripCard = memo(function TripCardView({
           )}
         </View>
         <View style={styles.caption}>
-          <View style={styles.texts}>
-            <AppText variant="subheading" numberOfLines={2}>
-              {trip.name}
-            </AppText>
-            <AppText variant="caption" color="textMuted">
+          <AppText variant="subheading" numberOfLines={2}>
+            {trip.name}
+          </AppText>
+          <View style={styles.metadata}>
+            <AppText variant="caption" color="textMuted" style={styles.dates}>
               {describeDates(trip)}
             </AppText>
+            <FlagRow iso2s={trip.countryIso2s} />
           </View>
-          <FlagRow iso2s={trip.countryIso2s} />
         </View>
-      </Card>
+      </MapCard>
     </Touchable>
   );
 });
@@ -70,12 +70,14 @@ const styles = StyleSheet.create({
   target: {marginBottom: SPACING.md},
   cover: {height: 160, flexDirection: 'row', padding: SPACING.md},
   leadingBadge: {flex: 1},
-  caption: {
+  caption: {gap: 2, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
+  metadata: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+    rowGap: SPACING.xs,
   },
-  texts: {flex: 1},
+  dates: {maxWidth: '100%'},
 });
