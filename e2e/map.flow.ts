@@ -103,3 +103,18 @@ test('a tap on the undimmed map closes the status sheet', async () => {
   await app.page.getByRole('button', {name: 'Zoom in'}).waitFor();
   await aboutButton.waitFor({state: 'detached'});
 });
+
+test('a snackbar moves down when the sheet under it closes', async () => {
+  const app = await openApp(IN_FRANCE);
+  const undoButton = app.page.getByRole('button', {name: 'Undo'});
+  await tapBeenOnFrance(app);
+  await undoButton.tap({trial: true});
+  const boxOverSheet = await undoButton.boundingBox();
+
+  await app.tap(app.page.getByRole('button', {name: 'Close'}));
+
+  await undoButton.tap({trial: true});
+  expect((await undoButton.boundingBox()).y).toBeGreaterThan(
+    boxOverSheet.y + 100,
+  );
+});
