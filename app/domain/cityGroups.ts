@@ -22,14 +22,19 @@ export function countMarkedCities(
   cities: readonly City[],
   cityMarks: MarkMap,
 ): CityCounts {
-  const visitedCities = getVisitedCities(cities, cityMarks);
-  return {
-    visitedCount: visitedCities.length,
-    countryCount: new Set(visitedCities.map(city => city.countryIso2)).size,
-    wantCount: cities.filter(
-      city => cityMarks.get(String(city.id))?.status === 'want',
-    ).length,
-  };
+  const countryIso2s = new Set<string>();
+  let visitedCount = 0;
+  let wantCount = 0;
+  for (const city of cities) {
+    const status = cityMarks.get(String(city.id))?.status;
+    if (isVisited(status)) {
+      visitedCount++;
+      countryIso2s.add(city.countryIso2);
+    } else if (status === 'want') {
+      wantCount++;
+    }
+  }
+  return {visitedCount, countryCount: countryIso2s.size, wantCount};
 }
 
 /** Sorts by ASCII name. On Android, Hermes makes a Java call for each `Intl.Collator` comparison. */

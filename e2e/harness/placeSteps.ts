@@ -21,16 +21,15 @@ export function getPlaceRow({page}: AppSession, name: string): Locator {
   return page.getByRole('button', {name: new RegExp(`^${name}[,،、]`)}).first();
 }
 
-/** Opens Country detail through Search. `name` is the country's name in the app's language. */
-export async function openCountry(
+/** Opens Country detail at the first search result for `query`. English names match in every language. */
+export async function openFirstResult(
   app: AppSession,
-  name: string,
+  query: string,
 ): Promise<void> {
-  await searchFor(app, name);
-  await app.tap(
-    app.page.getByRole('button', {
-      name: app.t('marks.aboutCountry', {country: name}),
-      exact: true,
-    }),
-  );
+  await searchFor(app, query);
+  const row = app.page
+    .getByRole('button')
+    .filter({has: app.page.getByTestId('highlight')})
+    .first();
+  await app.tap(row.locator('+ button'));
 }

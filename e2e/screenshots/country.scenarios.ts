@@ -1,5 +1,5 @@
 import type {AppSession} from '../harness/openApp';
-import {openCountry, searchFor} from '../harness/placeSteps';
+import {openFirstResult} from '../harness/placeSteps';
 import type {Scenario} from './scenario';
 
 const HIMEJI_CASTLE_ID = 661;
@@ -23,7 +23,7 @@ function createAddCityScenario(name: string, countryName: string): Scenario {
     name,
     options: {profile: 'demo'},
     prepare: async app => {
-      await openCountry(app, countryName);
+      await openFirstResult(app, countryName);
       await app.tap(app.page.getByLabel(app.t('cities.add')));
     },
   };
@@ -33,32 +33,26 @@ export const scenarios: Scenario[] = [
   {
     name: 'been',
     options: {profile: 'demo'},
-    prepare: app => openCountry(app, 'Spain'),
+    prepare: app => openFirstResult(app, 'Spain'),
   },
-  {name: 'unmarked', prepare: app => openCountry(app, 'China')},
-  {name: 'microstate', prepare: app => openCountry(app, 'Monaco')},
+  {name: 'unmarked', prepare: app => openFirstResult(app, 'China')},
+  {name: 'microstate', prepare: app => openFirstResult(app, 'Monaco')},
   {
     name: 'long-name',
     options: {data: {countries: {GS: 'want'}}},
-    prepare: app => openCountry(app, 'South Georgia & South Sandwich Islands'),
+    prepare: app =>
+      openFirstResult(app, 'South Georgia & South Sandwich Islands'),
   },
   {
     name: 'at-city',
     options: {profile: 'demo'},
-    prepare: async app => {
-      await searchFor(app, 'marseille');
-      await app.tap(
-        app.page.getByLabel(
-          app.t('cities.openCity', {city: 'Marseille', country: 'France'}),
-        ),
-      );
-    },
+    prepare: app => openFirstResult(app, 'Marseille'),
   },
   {
     name: 'sites',
     options: {data: SITE_VISITS},
     prepare: async app => {
-      await openCountry(app, 'Japan');
+      await openFirstResult(app, 'Japan');
       await scrollDown(app, 480);
     },
   },
@@ -66,12 +60,13 @@ export const scenarios: Scenario[] = [
     name: 'site-date',
     options: {data: SITE_VISITS},
     prepare: async app => {
-      await openCountry(app, 'Japan');
+      await openFirstResult(app, 'Japan');
       await scrollDown(app, 480);
       await app.tap(
-        app.page.getByLabel(
-          app.t('country.site.visitDateOf', {name: 'Himeji-jo'}),
-        ),
+        app.page
+          .getByRole('checkbox', {checked: true})
+          .first()
+          .locator('+ div button'),
       );
     },
   },
@@ -79,7 +74,7 @@ export const scenarios: Scenario[] = [
     name: 'regions',
     options: {profile: 'demo'},
     prepare: async app => {
-      await openCountry(app, 'Japan');
+      await openFirstResult(app, 'Japan');
       await scrollDown(app, 5000);
     },
   },
@@ -93,7 +88,7 @@ export const scenarios: Scenario[] = [
   ).map(([name, switches]): Scenario => ({
     name,
     prepare: async app => {
-      await openCountry(app, 'Spain');
+      await openFirstResult(app, 'Spain');
       const neighbour = app.page.getByRole('button', {name: 'Portugal'});
       await neighbour.waitFor();
       await app.setSwitches(switches);

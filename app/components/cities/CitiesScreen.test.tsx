@@ -1,7 +1,9 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
+import {injectDatabaseFaults} from '../../../dev/fakes/injectFaults';
+import {createSwitches} from '../../../dev/fakes/switches';
 import {CITY_IDS} from '../../../dev/profiles/demoProfile';
-import {enterQuery} from '../../../dev/testing/placeSteps';
+import {searchFor} from '../../../dev/testing/placeSteps';
 import {renderApp} from '../../../dev/testing/renderApp';
 import {getMarks} from '../../services/storage/markRepository';
 
@@ -21,7 +23,8 @@ test('a city marked from the empty state appears in the list', async () => {
   const {user} = await openCities();
   await screen.findByText('No cities yet');
   await user.press(screen.getByRole('button', {name: 'Search cities'}));
-  enterQuery('kyoto');
+  await screen.findByText('Popular cities');
+  await searchFor('kyoto');
   await user.press(await screen.findByLabelText(/^Kyoto, Kyoto, Japan/));
 
   await user.press(screen.getByRole('button', {name: 'Back'}));
@@ -172,4 +175,24 @@ test('a failed write keeps the status and says so', async () => {
 
   await screen.findByText(/couldn't be saved/);
   expect(screen.getByLabelText('Kyoto, Kyoto, Been')).toBeOnTheScreen();
+});
+
+test('Retry lists the cities after a failed read', async () => {
+  const referenceSwitches = createSwitches({databaseFailure: 'read'});
+  const {user} = await renderApp({
+    data: {cities: {[kyoto]: 'been'}},
+    prepare({databaseDriver}) {
+      databaseDriver.openReferenceDatabase = injectDatabaseFaults(
+        {...databaseDriver},
+        referenceSwitches,
+      ).openReferenceDatabase;
+    },
+  });
+  await user.press(screen.getByRole('tab', {name: 'Cities'}));
+  await screen.findByText("This couldn't be loaded");
+  referenceSwitches.databaseFailure = null;
+
+  await user.press(await screen.findByLabelText('Retry'));
+
+  expect(await findKyotoRow()).toBeOnTheScreen();
 });

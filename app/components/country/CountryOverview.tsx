@@ -52,6 +52,12 @@ export const CountryOverview = memo(function CountryOverviewView({
 
 const styles = StyleSheet.create({
   summary: {gap: SPACING.md, paddingHorizontal: SPACING.lg},
-  titleRow: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
-  titles: {flex: 1},
+  // A name that does not fit beside the flag goes under it.
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.md,
+  },
+  titles: {maxWidth: '100%'},
 });

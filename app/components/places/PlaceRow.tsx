@@ -20,6 +20,9 @@ import type {PlaceActions} from './usePlaceActions';
 /** Below this window width, in points at 100% text, the pill goes under the name. */
 const MIN_INLINE_WIDTH = 290;
 
+/** Below this window width, the text takes the room of the flag. */
+const MIN_FLAG_WIDTH = 350;
+
 interface PlaceRowProps {
   target: MarkTarget;
   /** The subtitle of the status chooser. */
@@ -70,7 +73,9 @@ export function PlaceRow({
           onLongPress: () => actions.openChooser(target, location),
         }}
         style={[styles.button, !detailLabel && styles.buttonAtEdge]}>
-        {query !== undefined && <Flag iso2={target.countryIso2} />}
+        {query !== undefined && width >= MIN_FLAG_WIDTH && (
+          <Flag iso2={target.countryIso2} />
+        )}
         <View style={isStacked ? styles.stacked : styles.inline}>
           <View style={!isStacked && styles.texts}>
             <AppText variant="bodyStrong">
