@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {ImportIssue} from '../../domain/import/importSource';
 import {Icon} from '../../ui/Icon';
-import {ListRow} from '../../ui/ListRow';
+import {PreviewListRow} from './PreviewListRow';
 import {isIgnoredPart} from './previewItems';
 
 /** An unmatched line can be megabytes long. */
@@ -17,7 +17,7 @@ export function IssueRow({issue}: IssueRowProps): ReactElement {
   const {t} = useTranslation();
   const {line, text, reason} = issue;
   return (
-    <ListRow
+    <PreviewListRow
       leading={
         isIgnoredPart(issue) ? (
           <Icon name="minus-circle-outline" color="textMuted" />

@@ -41,6 +41,7 @@ export function PlannedMarkRow({
         value.firstVisitedYear?.toString(),
       ])}
       trailing={<StatusPill status={value.status} />}
+      trailingText={t(`status.${value.status}`)}
       isChange={isChange}
       isExcluded={mark.isExcluded}
       onToggle={onToggle}

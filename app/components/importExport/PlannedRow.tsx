@@ -1,13 +1,14 @@
 import type {ReactElement, ReactNode} from 'react';
 
 import {CheckboxMark} from '../../ui/CheckboxMark';
-import {ListRow} from '../../ui/ListRow';
+import {PreviewListRow} from './PreviewListRow';
 
 interface PlannedRowProps {
   picture: ReactNode;
   title: string;
   subtitle: string;
   trailing?: ReactNode;
+  trailingText?: string;
   /** False for a mark or trip that the user has already. */
   isChange: boolean;
   isExcluded: boolean;
@@ -23,10 +24,10 @@ export function PlannedRow({
   ...rowProps
 }: PlannedRowProps): ReactElement {
   if (!isChange) {
-    return <ListRow {...rowProps} leading={picture} />;
+    return <PreviewListRow {...rowProps} leading={picture} />;
   }
   return (
-    <ListRow
+    <PreviewListRow
       {...rowProps}
       role="checkbox"
       aria-checked={!isExcluded}

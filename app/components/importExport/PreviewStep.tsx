@@ -1,7 +1,7 @@
 import {FlashList} from '@shopify/flash-list';
 import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {
   getSelectedChanges,
@@ -88,10 +88,12 @@ export function PreviewStep({
         <SectionHeader
           title={title}
           trailing={
-            <Chip
-              label={t('importExport.preview.useTopMatches')}
-              onPress={() => actions.acceptFirstCandidates(placeQuestions)}
-            />
+            <View style={styles.headerAction}>
+              <Chip
+                label={t('importExport.preview.useTopMatches')}
+                onPress={() => actions.acceptFirstCandidates(placeQuestions)}
+              />
+            </View>
           }
         />
       ) : (
@@ -185,6 +187,7 @@ export function PreviewStep({
 }
 
 const styles = StyleSheet.create({
+  headerAction: {maxWidth: '55%'},
   content: {
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.xs,

@@ -1,7 +1,8 @@
-import type {ReactElement} from 'react';
+import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
+import {useServices} from '../../providers/ServicesContext';
 import {useTheme} from '../../providers/ThemeProvider';
 import {SPACING} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
@@ -22,6 +23,10 @@ export function ProgressStep({
 }: ProgressStepProps): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
+  const {device} = useServices();
+  // Storing a large export's photos takes minutes.
+  useEffect(() => device.keepScreenAwake(), [device]);
+
   return (
     <View style={styles.container}>
       {/* Extracting an archive reports no progress, so the bar alone would look stuck. */}

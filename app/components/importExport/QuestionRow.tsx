@@ -6,8 +6,8 @@ import type {Question} from '../../domain/import/resolveSource';
 import {useLocale} from '../../providers/LocaleProvider';
 import {AppText} from '../../ui/AppText';
 import {Icon} from '../../ui/Icon';
-import {ListRow} from '../../ui/ListRow';
 import {getParentNames, getPlaceName, joinDetails} from './placeLabels';
+import {PreviewListRow} from './PreviewListRow';
 
 interface QuestionRowProps {
   question: Question;
@@ -43,7 +43,7 @@ export function QuestionRow({
 
   const answer = describeAnswer();
   return (
-    <ListRow
+    <PreviewListRow
       leading={
         answer ? (
           <Icon name="check-circle-outline" color="textMuted" />

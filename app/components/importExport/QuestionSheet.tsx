@@ -8,11 +8,11 @@ import {MARK_STATUSES, type MarkStatus} from '../../domain/userData';
 import {useLocale} from '../../providers/LocaleProvider';
 import {Flag} from '../../ui/Flag';
 import {Icon} from '../../ui/Icon';
-import {ListRow} from '../../ui/ListRow';
 import {RowGroup} from '../../ui/RowGroup';
 import {Sheet} from '../../ui/Sheet';
 import {STATUS_ICONS} from '../marks/statusIcons';
 import {getParentNames, getPlaceName, joinDetails} from './placeLabels';
+import {PreviewListRow} from './PreviewListRow';
 import type {ChoiceActions} from './useImportChoices';
 
 interface Option {
@@ -89,14 +89,18 @@ export function QuestionSheet({
       subtitle={t(`importExport.question.${question.type}`)}
       onClose={onClose}>
       <RowGroup>
-        {options.map(({key, isSelected, onSelect, ...rowProps}) => (
-          <ListRow
+        {options.map(({key, leading, isSelected, onSelect, ...rowProps}) => (
+          <PreviewListRow
             key={key}
             {...rowProps}
             role="radio"
             aria-checked={isSelected}
-            trailing={
-              isSelected && <Icon name="check-circle" color="accentText" />
+            leading={
+              isSelected ? (
+                <Icon name="check-circle" size={28} color="accentText" />
+              ) : (
+                leading
+              )
             }
             onPress={() => {
               onSelect();

@@ -104,6 +104,17 @@ describe('a table of trips', () => {
     ]);
   });
 
+  test.each(['Departure,Return', 'Arrival,Departure'])(
+    'takes its dates from the columns %s',
+    columns => {
+      const {trips} = parseText(`Trip,${columns}\nRome,2020-03-01,2020-03-04`);
+
+      expect(trips).toMatchObject([
+        {startDate: '2020-03-01', endDate: '2020-03-04'},
+      ]);
+    },
+  );
+
   test('joins the rows that have one name and date range', () => {
     const {trips} = parseText(
       'Trip,Date,City\nRail,2020-05-01,Bern\nRail,2020-05-01,Basel',
@@ -179,6 +190,16 @@ test.each([
   ['notUtf8', 'UTF-16 without a byte order mark', 'P\0e\0r\0u\0'],
 ])('throws %s for %s', (expectedCode, _, text) => {
   expect(getErrorCode(() => parseText(text))).toBe(expectedCode);
+});
+
+test('a list with a city that is spelled like a column name is not a table', () => {
+  const {marks} = parseText('Juneau, AK\nNome, AK\nSitka, AK');
+
+  expect(marks.map(mark => mark.query.type)).toEqual([
+    'names',
+    'names',
+    'names',
+  ]);
 });
 
 test('accepts a table of exactly 50,000 rows', () => {

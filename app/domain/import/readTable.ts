@@ -1,10 +1,16 @@
-import Papa from 'papaparse';
-
+import {
+  findHeader,
+  HEADER_SEARCH_ROW_COUNT,
+  PLACE_ROLES,
+  type Header,
+  type TableType,
+} from './findHeader';
 import {unescapeFormula} from './formulaEscape';
 import {ImportError} from './importError';
 import type {ImportIssue} from './importSource';
 import {assertRowCount, MAX_ROW_COUNT} from './limits';
-import {parseColumnRole, parseStatus, type ColumnRole} from './vocabulary';
+import {readRecords, type CsvRecord} from './readRecords';
+import {parseStatus, type ColumnRole} from './vocabulary';
 
 export interface TableRow {
   /** The one-based line on which the row starts. */
@@ -22,27 +28,6 @@ export interface Table {
   issues: ImportIssue[];
 }
 
-type TableType = 'marks' | 'trips';
-
-interface CsvRecord {
-  line: number;
-  cells: string[];
-}
-
-interface Header {
-  delimiter: string;
-  line: number;
-  cells: string[];
-  roles: (ColumnRole | undefined)[];
-}
-
-const DELIMITERS = [',', ';', '\t', '|'];
-/** Also matches a Markdown code fence and the rule under a Markdown table's header. */
-const BLANK_ROW_PATTERN = /^[\s`:=-]*$/;
-const HEADER_SEARCH_ROW_COUNT = 20;
-const HEADER_SEARCH_LENGTH = 20_000;
-
-const PLACE_ROLES: ColumnRole[] = ['country', 'region', 'city', 'place'];
 const ROLES_BY_TYPE: Record<TableType, ColumnRole[]> = {
   marks: [
     ...PLACE_ROLES,
@@ -74,35 +59,6 @@ const ROLE_ALIASES: Record<
   trips: {name: 'trip', year: 'start'},
 };
 
-/** Returns the non-blank records, at most `maxCount`, and the first line with unbalanced quotes. */
-function readRecords(
-  text: string,
-  delimiter: string,
-  maxCount: number,
-): {records: CsvRecord[]; malformedLine: number | null} {
-  const records: CsvRecord[] = [];
-  let malformedLine: number | null = null;
-  let line = 1;
-  Papa.parse<string[]>(text, {
-    delimiter,
-    newline: '\n',
-    step: ({data: cells, errors}, parser) => {
-      const joinedCells = cells.join('');
-      if (errors.length > 0) {
-        malformedLine ??= line;
-      }
-      if (!BLANK_ROW_PATTERN.test(joinedCells)) {
-        records.push({line, cells});
-      }
-      line += joinedCells.split('\n').length;
-      if (records.length === maxCount) {
-        parser.abort();
-      }
-    },
-  });
-  return {records, malformedLine};
-}
-
 function joinCells(cells: readonly string[]): string {
   return cells
     .map(cell => cell.trim())
@@ -110,51 +66,12 @@ function joinCells(cells: readonly string[]): string {
     .join(', ');
 }
 
-function getTableType(roles: Header['roles']): TableType | null {
-  const hasRole = (role: ColumnRole): boolean => roles.includes(role);
-  const hasDate = hasRole('start') || hasRole('year');
-  if (hasDate && (hasRole('trip') || hasRole('end'))) {
-    return 'trips';
-  }
-  return PLACE_ROLES.some(hasRole) || hasRole('name') || hasRole('refId')
-    ? 'marks'
-    : null;
-}
-
-/**
- * Returns the record with the most known column names, under any delimiter.
- * Papa Parse's own guess is not used, since a title above the header misleads it.
- */
-function findHeader(text: string): Header | undefined {
-  const sample = text.slice(0, HEADER_SEARCH_LENGTH);
-  const countRoles = ({roles}: Header): number => roles.filter(Boolean).length;
-  const headers = DELIMITERS.flatMap(delimiter => {
-    const {records} = readRecords(sample, delimiter, HEADER_SEARCH_ROW_COUNT);
-    return records
-      .map(({line, cells}) => ({
-        delimiter,
-        line,
-        cells,
-        roles: cells.map(parseColumnRole),
-      }))
-      .filter(header => {
-        const cellCount = header.cells.filter(cell => cell.trim()).length;
-        // With one known name, "Countries, France, Spain" would pass for a header.
-        const isPlausible = countRoles(header) > 1 || records.length > 1;
-        return cellCount > 1 && isPlausible && getTableType(header.roles);
-      });
-  });
-  return headers.sort(
-    (first, second) => countRoles(second) - countRoles(first),
-  )[0];
-}
-
 /** Gives each role to its first column, and no role to a column that `type` does not use. */
 function assignRoles(
   header: Header,
-  type: TableType,
   records: readonly CsvRecord[],
 ): Header['roles'] {
+  const {type} = header;
   const roles = header.roles.map((role, index) => {
     // "State", "Estado" and "État" mean a region or a status: the first value decides.
     const firstValue = records.find(({cells}) => cells[index]?.trim())?.cells[
@@ -187,13 +104,12 @@ function createRow({line, cells}: CsvRecord, roles: Header['roles']): TableRow {
 /** Returns null if `text` has no header row. Line breaks in `text` must be `\n`. */
 export function readTable(text: string): Table | null {
   const header = findHeader(text);
-  const type = header && getTableType(header.roles);
-  if (!header || !type) {
+  if (header === undefined) {
     return null;
   }
 
   // In a hand-typed file, a space after the delimiter would hide an opening quote from the parser.
-  const {delimiter} = header;
+  const {delimiter, type} = header;
   const csvText = header.cells[1].startsWith(' ')
     ? text.split(`${delimiter} "`).join(`${delimiter}"`)
     : text;
@@ -212,7 +128,7 @@ export function readTable(text: string): Table | null {
   const dataRecords = records.filter(({line}) => line > header.line);
   assertRowCount(dataRecords.length);
 
-  const roles = assignRoles(header, type, dataRecords);
+  const roles = assignRoles(header, dataRecords);
   const issues: ImportIssue[] = records
     .filter(({line}) => line < header.line)
     .map(({line, cells}) => ({
