@@ -14,8 +14,10 @@ import type {Page, PhotoSources} from './document/pagination';
 import {renderDocument, renderPage} from './document/renderBook';
 
 const MAX_HTML_BYTE_COUNT = 40_000_000;
-/** The rest of the limit is for the maps, the notes and the fonts. */
-const PHOTO_BYTE_BUDGET = 28_000_000;
+/** The rest of the limit is for the maps, the flags and the fonts. */
+const PHOTO_AND_NOTE_BYTE_BUDGET = 29_000_000;
+/** A CJK character and its share of the markup of a line. */
+const BYTES_PER_NOTE_CHARACTER = 6;
 
 export interface BookProgress {
   phase: 'photos' | 'pages' | 'printing';
@@ -55,6 +57,11 @@ function getFileName({scope, trips}: Book): string {
 function estimateUtf8Length(text: string): number {
   const nonAsciiRuns = text.match(/[\u0080-\uFFFF]+/g) ?? [];
   return text.length + 2 * nonAsciiRuns.join('').length;
+}
+
+function getPhotoByteBudget({trips}: Book): number {
+  const noteLength = trips.map(trip => trip.note ?? '').join('').length;
+  return PHOTO_AND_NOTE_BYTE_BUDGET - BYTES_PER_NOTE_CHARACTER * noteLength;
 }
 
 function omitMissingPhotos(book: Book, photoSources: PhotoSources): Book {
@@ -100,7 +107,7 @@ export async function exportBook(
     .flatMap(page => page.blocks)
     .flatMap(block => block.photoSlots ?? []);
   const photoSources = await embedPhotos(services, slots, {
-    byteBudget: PHOTO_BYTE_BUDGET,
+    byteBudget: getPhotoByteBudget(book),
     signal,
     onProgress: completedCount =>
       onProgress({phase: 'photos', completedCount, totalCount: slots.length}),

@@ -5,10 +5,10 @@
 const CHARACTER_WIDTHS: readonly (readonly [RegExp, number])[] = [
   [/[\p{Mn}\p{Me}\p{Cf}\u{1F3FB}-\u{1F3FF}]/u, 0],
   [/[ iljIı.,:;'’!|·]/u, 0.25],
-  [/[ftr()\-]/u, 0.39],
+  [/[ftr()-]/u, 0.39],
   [/[mwMW@%…—ÆŒæœжмшщыюфЖМШЩЫЮФ]/u, 0.9],
   [/[A-Z\u00C0-\u00DE\u0400-\u042F]/u, 0.68],
-  [/[\u0000-\u052F\u1E00-\u1EFF\u2000-\u2027]/u, 0.58],
+  [/[\u0020-\u052F\u1E00-\u1EFF\u2000-\u2027]/u, 0.58],
   // Arabic: alef, the wide letters seen to dad, and the rest.
   [/[\u0622-\u0627]/u, 0.28],
   [/[\u0633-\u0636]/u, 0.9],

@@ -84,7 +84,8 @@ export async function embedPhotos(
     onProgress(index);
     // The floor keeps the last photos legible when earlier ones exceeded the estimate.
     const pixelBudget =
-      (Math.max(remainingByteCount, byteBudget / 100) * sample.pixelCount) /
+      (Math.max(remainingByteCount, byteBudget / slots.length) *
+        sample.pixelCount) /
       sample.byteCount;
     const image = await encodePhoto(
       services,

@@ -52,7 +52,7 @@ b { font-weight: 800; }
 ${textStyleRules.join('\n')}
 .line { white-space: pre; }
 .line:not(.note) { text-align: ${isRightToLeft(locale) ? 'right' : 'left'}; }
-.coverTitle, .title { font-weight: 800; letter-spacing: ${usesManrope ? '-0.025em' : 'normal'}; }
+.coverTitle, .title { font-weight: 800; letter-spacing: ${usesManrope ? '-0.015em' : 'normal'}; }
 .label { font-weight: 800; color: ${colors.accentText}; }
 .places { font-weight: 800; }
 .detail { color: ${colors.textMuted}; }
