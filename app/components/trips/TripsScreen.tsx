@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {countDistinctDays} from '../../domain/dates';
+import {useUnescoVisits} from '../../hooks/useUnescoVisits';
 import {TopBar} from '../../navigation/TopBar';
 import {SPACING} from '../../styles/tokens';
 import {FloatingAddButton} from '../../ui/FloatingAddButton';
@@ -21,6 +22,8 @@ export function TripsScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const tripsQuery = useTrips();
+  // Loaded with the trips, so that the timeline opens without a spinner.
+  const visitsQuery = useUnescoVisits();
   const trips = tripsQuery.data;
   const [viewMode, setViewMode] = useState<ViewMode>('list');
 
@@ -33,13 +36,13 @@ export function TripsScreen(): ReactElement {
   );
 
   function renderContent(): ReactElement {
-    if (!trips || tripsQuery.isError) {
-      return <PendingQueries queries={[tripsQuery]} />;
+    if (!tripsQuery.isSuccess || !visitsQuery.isSuccess) {
+      return <PendingQueries queries={[tripsQuery, visitsQuery]} />;
     }
     return viewMode === 'list' ? (
-      <TripList trips={trips} />
+      <TripList trips={tripsQuery.data} />
     ) : (
-      <Timeline trips={trips} />
+      <Timeline trips={tripsQuery.data} unescoVisits={visitsQuery.data} />
     );
   }
 

@@ -7,8 +7,7 @@ import {
   type TimelineYear,
 } from '../../../domain/timeline';
 import type {TripSummary} from '../../../domain/trips';
-import {useUnescoVisits} from '../../../hooks/useUnescoVisits';
-import {PendingQueries} from '../../../ui/PendingQueries';
+import type {UnescoVisit} from '../../../domain/userData';
 import {useMarks} from '../../marks/useMarks';
 import {TabList} from '../TabList';
 import {TripsEmptyState} from '../TripsEmptyState';
@@ -21,6 +20,7 @@ type TimelineRow = TimelineEntry | {type: 'year'; group: TimelineYear};
 
 interface TimelineProps {
   trips: readonly TripSummary[];
+  unescoVisits: readonly UnescoVisit[];
 }
 
 function renderRow({item}: {item: TimelineRow}): ReactElement {
@@ -36,18 +36,13 @@ function renderRow({item}: {item: TimelineRow}): ReactElement {
   }
 }
 
-export function Timeline({trips}: TimelineProps): ReactElement {
+export function Timeline({trips, unescoVisits}: TimelineProps): ReactElement {
   const {t} = useTranslation();
   const countryMarks = useMarks('country');
   const regionMarks = useMarks('region');
   const cityMarks = useMarks('city');
-  const visitsQuery = useUnescoVisits();
-  const unescoVisits = visitsQuery.data;
 
   const rows = useMemo(() => {
-    if (!unescoVisits) {
-      return null;
-    }
     const marks = [
       ...countryMarks.values(),
       ...regionMarks.values(),
@@ -58,9 +53,6 @@ export function Timeline({trips}: TimelineProps): ReactElement {
     );
   }, [cityMarks, countryMarks, regionMarks, trips, unescoVisits]);
 
-  if (!rows) {
-    return <PendingQueries queries={[visitsQuery]} />;
-  }
   if (rows.length === 0) {
     return (
       <TripsEmptyState
