@@ -71,5 +71,5 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.text,
   },
-  name: {paddingHorizontal: SPACING.sm, paddingVertical: 6},
+  name: {paddingStart: SPACING.sm, paddingEnd: 2, paddingVertical: 6},
 }));
