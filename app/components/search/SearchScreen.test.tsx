@@ -173,7 +173,7 @@ test('a slow earlier query does not replace a later result', async () => {
     },
   });
   enterQuery('par');
-  await searchFor('kyoto');
+  enterQuery('kyoto');
 
   await act(async () => releaseSlowQuery());
 
