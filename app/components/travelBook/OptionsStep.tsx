@@ -56,6 +56,10 @@ export function OptionsStep({
       : t('travelBook.mapAndCountries'),
     photoCount > 0 && t('trips.photoCount', {count: photoCount}),
   ];
+  const details = [
+    t(`travelBook.papers.${selectPaper(device.getRegionCode()).id}`),
+    hasSmallPhotos && t('travelBook.sharperPhotos'),
+  ];
 
   return (
     <>
@@ -72,10 +76,7 @@ export function OptionsStep({
           <ListRow
             icon="book-open-page-variant-outline"
             title={contents.filter(Boolean).join(' · ')}
-            subtitle={hasSmallPhotos && t('travelBook.sharperPhotos')}
-            value={t(
-              `travelBook.papers.${selectPaper(device.getRegionCode()).id}`,
-            )}
+            subtitle={details.filter(Boolean).join('\n')}
           />
           {!isPro && (
             <ListRow
