@@ -1,7 +1,7 @@
-import type {ENGLISH} from '../../i18n/english';
+import type english from '../../i18n/locales/en.json';
 
 export interface Credit {
-  subject: keyof typeof ENGLISH.settings.about.subjects;
+  subject: keyof typeof english.settings.about.subjects;
   source: string;
   sourceUrl: string;
   /** Null for a work in the public domain. */
