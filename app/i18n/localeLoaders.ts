@@ -76,14 +76,14 @@ export const LOCALE_LOADERS: Record<Locale, () => LocaleBundle> = {
   uk: () => {
     require('@formatjs/intl-pluralrules/locale-data/uk.js');
     return {
-      translations: require('./locales/en.json'),
+      translations: require('./locales/uk.json'),
       dateLocale: require('date-fns/locale/uk').uk,
     };
   },
   tr: () => {
     require('@formatjs/intl-pluralrules/locale-data/tr.js');
     return {
-      translations: require('./locales/en.json'),
+      translations: require('./locales/tr.json'),
       dateLocale: require('date-fns/locale/tr').tr,
     };
   },
@@ -104,14 +104,14 @@ export const LOCALE_LOADERS: Record<Locale, () => LocaleBundle> = {
   id: () => {
     require('@formatjs/intl-pluralrules/locale-data/id.js');
     return {
-      translations: require('./locales/en.json'),
+      translations: require('./locales/id.json'),
       dateLocale: require('date-fns/locale/id').id,
     };
   },
   ja: () => {
     require('@formatjs/intl-pluralrules/locale-data/ja.js');
     return {
-      translations: require('./locales/en.json'),
+      translations: require('./locales/ja.json'),
       dateLocale: require('date-fns/locale/ja').ja,
     };
   },
