@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {useIsTextLarge} from '../hooks/useIsTextLarge';
 import {SPACING} from '../styles/tokens';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
@@ -12,7 +13,7 @@ export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   icon?: IconName;
   /** Drawn at the start in place of an icon, such as a flag or a checkbox. */
   leading?: ReactNode;
-  /** Muted text at the end of the row. */
+  /** Muted text at the end of the row, or under the title when the text is large. */
   value?: string;
   trailing?: ReactNode;
   hasChevron?: boolean;
@@ -33,6 +34,15 @@ export function ListRow({
   ...touchableProps
 }: ListRowProps): ReactElement {
   const color = isDestructive ? 'danger' : 'text';
+  const isValueStacked = useIsTextLarge();
+  const valueText = Boolean(value) && (
+    <AppText
+      variant="caption"
+      color="textMuted"
+      style={!isValueStacked && styles.inlineValue}>
+      {value}
+    </AppText>
+  );
   const content = (
     <>
       {icon ? <Icon name={icon} color={color} /> : leading}
@@ -45,12 +55,9 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
+        {isValueStacked && valueText}
       </View>
-      {Boolean(value) && (
-        <AppText variant="caption" color="textMuted" style={styles.value}>
-          {value}
-        </AppText>
-      )}
+      {!isValueStacked && valueText}
       {trailing}
       {hasChevron && <Icon name="chevron-right" color="textMuted" />}
     </>
@@ -80,5 +87,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   texts: {flex: 1},
-  value: {maxWidth: '40%'},
+  inlineValue: {maxWidth: '40%'},
 });

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
 
+import {useIsTextLarge} from '../hooks/useIsTextLarge';
 import {createThemedStyles} from '../styles/createThemedStyles';
 import {MIN_TOUCH_SIZE, RADIUS, SHADOWS, SPACING} from '../styles/tokens';
 import {AppText} from './AppText';
@@ -20,8 +21,11 @@ export function SegmentedControl<Value extends string>({
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   return (
-    <View role="radiogroup" style={[styles.track, style]}>
+    <View
+      role="radiogroup"
+      style={[styles.track, isTextLarge && styles.wrapping, style]}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -55,7 +59,10 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADIUS.md,
     backgroundColor: colors.surfaceMuted,
   },
+  // A segment moves to the next line, where shrinking it would break a word.
+  wrapping: {flexWrap: 'wrap'},
   target: {
+    minWidth: MIN_TOUCH_SIZE,
     flexGrow: 1,
     flexShrink: 1,
     minHeight: MIN_TOUCH_SIZE,
