@@ -8,6 +8,7 @@ import {isLocale} from '../../app/domain/locales';
 import type {ThemeId} from '../../app/styles/theme';
 import {THEMES} from '../../app/styles/themes';
 import {runCleanupTasks} from '../../dev/testing/cleanupTasks';
+import {findControlProblems} from '../harness/controlProblems';
 import {openApp, type OpenAppOptions} from '../harness/openApp';
 import {writeContactSheet} from './contactSheet';
 import type {Scenario} from './scenario';
@@ -80,6 +81,10 @@ async function captureScenario(
   });
   await scenario.prepare?.(app).catch(error => reportFailure(imagePath, error));
   await captureStableImage(app.page, imagePath);
+  const problems = await findControlProblems(app.page);
+  if (problems.length > 0) {
+    reportFailure(imagePath, new Error(problems.join('\n')));
+  }
 }
 
 async function captureFeature(
