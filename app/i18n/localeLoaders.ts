@@ -97,7 +97,7 @@ export const LOCALE_LOADERS: Record<Locale, () => LocaleBundle> = {
   hi: () => {
     require('@formatjs/intl-pluralrules/locale-data/hi.js');
     return {
-      translations: require('./locales/en.json'),
+      translations: require('./locales/hi.json'),
       dateLocale: require('date-fns/locale/hi').hi,
     };
   },
@@ -118,14 +118,14 @@ export const LOCALE_LOADERS: Record<Locale, () => LocaleBundle> = {
   ko: () => {
     require('@formatjs/intl-pluralrules/locale-data/ko.js');
     return {
-      translations: require('./locales/en.json'),
+      translations: require('./locales/ko.json'),
       dateLocale: require('date-fns/locale/ko').ko,
     };
   },
   zh: () => {
     require('@formatjs/intl-pluralrules/locale-data/zh.js');
     return {
-      translations: require('./locales/en.json'),
+      translations: require('./locales/zh.json'),
       dateLocale: require('date-fns/locale/zh-CN').zhCN,
     };
   },

@@ -1,5 +1,6 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
+import {useReducedMotion} from 'react-native-reanimated';
 
 import {BackupCodeScreen} from '../components/backup/BackupCodeScreen';
 import {BackupEmailScreen} from '../components/backup/BackupEmailScreen';
@@ -32,8 +33,11 @@ const FADE = {animation: 'fade', animationDuration: 150} as const;
 
 export function StackNavigator(): ReactElement {
   const {isCompleted} = useOnboarding();
+  const isMotionReduced = useReducedMotion();
+  const slideUp = isMotionReduced ? FADE : SLIDE_UP;
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}}>
+    <Stack.Navigator
+      screenOptions={{headerShown: false, ...(isMotionReduced && FADE)}}>
       {isCompleted ? (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} options={FADE} />
@@ -52,7 +56,7 @@ export function StackNavigator(): ReactElement {
           <Stack.Screen
             name="TripEditor"
             component={TripEditorScreen}
-            options={SLIDE_UP}
+            options={slideUp}
           />
           <Stack.Screen
             name="PhotoViewer"
@@ -62,13 +66,13 @@ export function StackNavigator(): ReactElement {
           <Stack.Screen
             name="WishEditor"
             component={WishEditorScreen}
-            options={SLIDE_UP}
+            options={slideUp}
           />
           <Stack.Screen name="YearInReview" component={YearInReviewScreen} />
           <Stack.Screen
             name="ShareCard"
             component={ShareCardScreen}
-            options={SLIDE_UP}
+            options={slideUp}
           />
           <Stack.Screen name="VisitedSites" component={VisitedSitesScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
@@ -76,7 +80,7 @@ export function StackNavigator(): ReactElement {
           <Stack.Screen
             name="Paywall"
             component={PaywallScreen}
-            options={SLIDE_UP}
+            options={slideUp}
           />
           <Stack.Screen name="TravelBook" component={TravelBookScreen} />
           <Stack.Screen name="BackupEmail" component={BackupEmailScreen} />
