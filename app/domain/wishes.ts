@@ -27,6 +27,8 @@ export const WISH_FILTERS = ['all', 'open', 'done'] as const;
 
 export type WishFilter = (typeof WISH_FILTERS)[number];
 
+export type WishCompletion = Pick<WishItem, 'done' | 'doneAt'>;
+
 export interface WishInput {
   title: string;
   note: string;

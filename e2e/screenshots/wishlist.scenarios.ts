@@ -41,6 +41,13 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'loading',
+    prepare: async app => {
+      await app.setSwitches({isDatabasePaused: true});
+      await openWishlist(app);
+    },
+  },
+  {
     name: 'error',
     prepare: async app => {
       await app.setSwitches({databaseFailure: 'read'});

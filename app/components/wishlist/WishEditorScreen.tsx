@@ -55,6 +55,8 @@ export function WishEditorScreen({
     () => storedItem ?? createBlankItem(device.createUuid()),
   );
   const [input, setInput] = useState(() => toInput(initialItem));
+  // An Undo can change `done` while the editor is open.
+  const currentItem = storedItem ?? initialItem;
   const isWritingRef = useRef(false);
 
   const hasChanges =
@@ -88,7 +90,7 @@ export function WishEditorScreen({
               icon="trash-can-outline"
               color="danger"
               label={t('wishlist.editor.delete')}
-              onPress={() => writeAndLeave(() => deleteItem(initialItem))}
+              onPress={() => writeAndLeave(() => deleteItem(currentItem))}
             />
           )
         }
@@ -133,7 +135,7 @@ export function WishEditorScreen({
           isDisabled={Boolean(errors.title ?? errors.note)}
           onPress={() =>
             writeAndLeave(() =>
-              saveItem({...initialItem, ...parseWishInput(input)}),
+              saveItem({...currentItem, ...parseWishInput(input)}),
             )
           }
         />

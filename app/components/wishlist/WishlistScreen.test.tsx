@@ -124,3 +124,47 @@ test('Undo restores a deleted item unchanged', async () => {
   await screen.findByText('0 of 1 done');
   expect(await getWishItems(database)).toEqual(itemsBefore);
 });
+
+async function checkAndEditItem() {
+  const app = await openWishlist([TREK]);
+  await app.user.press(await screen.findByRole('checkbox', {name: TREK.title}));
+  await screen.findByText('1 of 1 done');
+  await app.user.press(screen.getByText(TREK.title));
+  typeTitle('Night train');
+  return app;
+}
+
+test('Undo of a check keeps a later edit', async () => {
+  const {user, database} = await checkAndEditItem();
+  await user.press(screen.getByRole('button', {name: 'Save'}));
+  await screen.findByRole('checkbox', {name: 'Night train'});
+
+  await user.press(screen.getByRole('button', {name: 'Undo'}));
+
+  await screen.findByText('0 of 1 done');
+  expect(await getWishItems(database)).toMatchObject([
+    {title: 'Night train', done: false, doneAt: null},
+  ]);
+});
+
+test('Save keeps an Undo that was pressed during the edit', async () => {
+  const {user} = await checkAndEditItem();
+  await user.press(screen.getByRole('button', {name: 'Undo'}));
+  await screen.findByText('0 of 1 done', {includeHiddenElements: true});
+
+  await user.press(screen.getByRole('button', {name: 'Save'}));
+
+  expect(
+    await screen.findByRole('checkbox', {name: 'Night train'}),
+  ).not.toBeChecked();
+});
+
+test('checking an item does not read the list again', async () => {
+  const {user, services} = await openWishlist([TREK]);
+  const checkbox = await screen.findByRole('checkbox', {name: TREK.title});
+  services.switches.databaseFailure = 'read';
+
+  await user.press(checkbox);
+
+  expect(await screen.findByText('1 of 1 done')).toBeOnTheScreen();
+});

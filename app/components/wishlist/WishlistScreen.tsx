@@ -10,21 +10,21 @@ import {
 } from '../../domain/wishes';
 import {TopBar} from '../../navigation/TopBar';
 import {SPACING} from '../../styles/tokens';
-import {Button} from '../../ui/Button';
 import {EmptyState} from '../../ui/EmptyState';
-import {ErrorState} from '../../ui/ErrorState';
 import {FloatingAddButton} from '../../ui/FloatingAddButton';
-import {LoadingState} from '../../ui/LoadingState';
+import {PendingQueries} from '../../ui/PendingQueries';
 import {Screen} from '../../ui/Screen';
 import {SegmentedControl} from '../../ui/SegmentedControl';
 import {TabTitle} from '../../ui/TabTitle';
 import {useWishItems} from './useWishItems';
 import {WishCardList} from './WishCardList';
+import {WishlistEmptyState} from './WishlistEmptyState';
 
 export function WishlistScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {data: items = [], status, refetch} = useWishItems();
+  const itemsQuery = useWishItems();
+  const items = itemsQuery.data ?? [];
   const [filter, setFilter] = useState<WishFilter>('all');
   const hasItems = items.length > 0;
 
@@ -35,21 +35,11 @@ export function WishlistScreen(): ReactElement {
   }
 
   function renderContent(): ReactElement {
-    if (status === 'pending') {
-      return <LoadingState />;
-    }
-    if (status === 'error') {
-      return <ErrorState onRetry={refetch} />;
+    if (!itemsQuery.isSuccess) {
+      return <PendingQueries queries={[itemsQuery]} />;
     }
     if (!hasItems) {
-      return (
-        <EmptyState
-          icon="heart-outline"
-          title={t('wishlist.empty.all.title')}
-          message={t('wishlist.empty.all.message')}>
-          <Button icon="plus" label={t('wishlist.add')} onPress={openNewItem} />
-        </EmptyState>
-      );
+      return <WishlistEmptyState onAdd={openNewItem} />;
     }
     const visibleItems = filterWishItems(items, filter);
     if (visibleItems.length === 0) {

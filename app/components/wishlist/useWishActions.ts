@@ -3,6 +3,7 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {WishItem} from '../../domain/userData';
+import type {WishCompletion} from '../../domain/wishes';
 import {useSaveOperation} from '../../hooks/useSaveOperation';
 import {useDatabases} from '../../providers/DatabasesContext';
 import {QUERY_KEYS} from '../../providers/queryClient';
@@ -11,6 +12,7 @@ import {showSnackbar} from '../../providers/SnackbarProvider';
 import {
   deleteWishItem,
   saveWishItems,
+  updateWishCompletion,
 } from '../../services/storage/wishRepository';
 
 /** Each action resolves to whether it was stored, and tells the user if it was not. */
@@ -28,44 +30,64 @@ export function useWishActions(): WishActions {
   const runSaveOperation = useSaveOperation();
 
   return useMemo(() => {
-    function runWrite(write: () => Promise<void>): Promise<boolean> {
-      return runSaveOperation(async () => {
-        await write();
-        await queryClient.invalidateQueries({queryKey: QUERY_KEYS.wishItems});
-      });
+    /** Unchanged items keep their identity, so their rows do not re-render. */
+    function updateCachedItems(
+      update: (items: WishItem[]) => WishItem[],
+    ): void {
+      queryClient.setQueryData<WishItem[]>(
+        QUERY_KEYS.wishItems,
+        items => items && update(items),
+      );
     }
 
-    function saveItem(item: WishItem): Promise<boolean> {
-      return runWrite(() => saveWishItems(userDatabase, [item]));
-    }
-
-    function offerUndo(message: string, item: WishItem): void {
+    function offerUndo(message: string, undo: () => Promise<void>): void {
       showSnackbar(message, [
-        {label: t('common.undo'), onPress: () => saveItem(item)},
+        {label: t('common.undo'), onPress: () => runSaveOperation(undo)},
       ]);
     }
 
+    async function saveItem(item: WishItem): Promise<void> {
+      await saveWishItems(userDatabase, [item]);
+      await queryClient.invalidateQueries({queryKey: QUERY_KEYS.wishItems});
+    }
+
+    async function saveCompletion(
+      id: string,
+      {done, doneAt}: WishCompletion,
+    ): Promise<void> {
+      await updateWishCompletion(userDatabase, id, {done, doneAt});
+      updateCachedItems(items =>
+        items.map(item => (item.id === id ? {...item, done, doneAt} : item)),
+      );
+    }
+
+    async function toggleItem(item: WishItem): Promise<void> {
+      const done = !item.done;
+      device.playLightHaptic();
+      await saveCompletion(item.id, {
+        done,
+        doneAt: done ? new Date().toISOString() : null,
+      });
+      offerUndo(
+        t(done ? 'wishlist.completed' : 'wishlist.reopened', {
+          title: item.title,
+        }),
+        () => saveCompletion(item.id, item),
+      );
+    }
+
+    async function deleteItem(item: WishItem): Promise<void> {
+      await deleteWishItem(userDatabase, item.id);
+      updateCachedItems(items => items.filter(({id}) => id !== item.id));
+      offerUndo(t('wishlist.deleted', {title: item.title}), () =>
+        saveItem(item),
+      );
+    }
+
     return {
-      saveItem,
-      toggleItem: item =>
-        runWrite(async () => {
-          const done = !item.done;
-          device.playLightHaptic();
-          await saveWishItems(userDatabase, [
-            {...item, done, doneAt: done ? new Date().toISOString() : null},
-          ]);
-          offerUndo(
-            t(done ? 'wishlist.completed' : 'wishlist.reopened', {
-              title: item.title,
-            }),
-            item,
-          );
-        }),
-      deleteItem: item =>
-        runWrite(async () => {
-          await deleteWishItem(userDatabase, item.id);
-          offerUndo(t('wishlist.deleted', {title: item.title}), item);
-        }),
+      saveItem: item => runSaveOperation(() => saveItem(item)),
+      toggleItem: item => runSaveOperation(() => toggleItem(item)),
+      deleteItem: item => runSaveOperation(() => deleteItem(item)),
     };
   }, [device, queryClient, runSaveOperation, t, userDatabase]);
 }

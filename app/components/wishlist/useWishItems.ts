@@ -11,7 +11,5 @@ export function useWishItems(): UseQueryResult<WishItem[]> {
   return useQuery({
     queryKey: QUERY_KEYS.wishItems,
     queryFn: () => getWishItems(userDatabase),
-    // Unchanged items keep their identity, so their rows do not re-render.
-    structuralSharing: true,
   });
 }

@@ -1,4 +1,5 @@
 import type {WishItem} from '../../domain/userData';
+import type {WishCompletion} from '../../domain/wishes';
 import type {SqlExecutor} from './sqlDatabase';
 
 interface WishRow extends Omit<WishItem, 'countryIso2s' | 'done'> {
@@ -30,6 +31,17 @@ export function saveWishItems(
             value ->> 'done', value ->> 'doneAt', value ->> 'createdAt'
      FROM json_each(?)`,
     [JSON.stringify(items)],
+  );
+}
+
+export function updateWishCompletion(
+  executor: SqlExecutor,
+  id: string,
+  {done, doneAt}: WishCompletion,
+): Promise<void> {
+  return executor.execute(
+    'UPDATE wish_item SET done = ?, done_at = ? WHERE id = ?',
+    [Number(done), doneAt, id],
   );
 }
 
