@@ -61,6 +61,19 @@ export function countDays({startDate, endDate}: DateRange): number {
   return differenceInMilliseconds(endDate, startDate) / millisecondsInDay + 1;
 }
 
+/** Returns the first of `dateRanges` with the most days, or null if there is none. */
+export function findLongestRange<Range extends DateRange>(
+  dateRanges: readonly Range[],
+): Range | null {
+  return dateRanges.reduce<Range | null>(
+    (longest, dateRange) =>
+      longest && countDays(longest) >= countDays(dateRange)
+        ? longest
+        : dateRange,
+    null,
+  );
+}
+
 /** Returns the union of `dateRanges` as disjoint ranges, earliest first. */
 function mergeDateRanges(dateRanges: readonly DateRange[]): DateRange[] {
   const sortedRanges = [...dateRanges].sort((left, right) =>

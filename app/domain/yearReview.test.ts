@@ -61,6 +61,23 @@ test('a country with an earlier trip or first-visited year is not first-time', (
   expect(computeYearReview(history, 2025).firstTimeIso2s).toEqual(['PT']);
 });
 
+test.each([
+  [null, []],
+  [2025, ['GB']],
+])(
+  'a trip in a Lived country with first-visited year %p gives the first-time countries %j',
+  (firstVisitedYear, expectedIso2s) => {
+    const history = createHistory(
+      [createTrip('2025-03-01', '2025-03-09', ['GB'])],
+      [['GB', 'lived', firstVisitedYear]],
+    );
+
+    expect(computeYearReview(history, 2025).firstTimeIso2s).toEqual(
+      expectedIso2s,
+    );
+  },
+);
+
 test('the longest trip is chosen among the trips of the year', () => {
   const history = createHistory([
     createTrip('2025-08-01', '2025-08-03'),

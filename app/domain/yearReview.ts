@@ -1,7 +1,13 @@
-import {clipToYear, countDays, countDistinctDays, getYear} from './dates';
+import {
+  clipToYear,
+  countDistinctDays,
+  findLongestRange,
+  getYear,
+} from './dates';
 import {isVisited, type MarkMap} from './marks';
 import {getTripYears} from './streaks';
 import type {TripSummary} from './trips';
+import type {PlaceMark} from './userData';
 
 export interface TravelHistory {
   /** Newest start date first. */
@@ -14,7 +20,7 @@ export interface YearReview {
   year: number;
   /** Countries and territories, in the order of the year's trips. */
   countryIso2s: string[];
-  /** Those of `countryIso2s` with no trip or first-visited year before `year`. */
+  /** Those of `countryIso2s` with no earlier trip, and no mark that implies an earlier visit. */
   firstTimeIso2s: string[];
   cityIds: number[];
   tripCount: number;
@@ -35,6 +41,16 @@ function getPlacesOfYear(
     }
   });
   return [...refIds].filter(refId => isVisited(marks.get(refId)?.status));
+}
+
+/** A Lived mark without a year counts as earlier, so a trip at home is not a first visit. */
+function impliesEarlierVisit(
+  mark: PlaceMark | undefined,
+  year: number,
+): boolean {
+  return mark?.firstVisitedYear
+    ? mark.firstVisitedYear < year
+    : mark?.status === 'lived';
 }
 
 export function computeYearReview(
@@ -59,7 +75,7 @@ export function computeYearReview(
     firstTimeIso2s: countryIso2s.filter(
       iso2 =>
         !earlierIso2s.has(iso2) &&
-        (countryMarks.get(iso2)?.firstVisitedYear ?? year) >= year,
+        !impliesEarlierVisit(countryMarks.get(iso2), year),
     ),
     cityIds: getPlacesOfYear(
       yearTrips.flatMap(trip => trip.cityIds.map(String)),
@@ -70,11 +86,7 @@ export function computeYearReview(
     dayCount: countDistinctDays(
       yearTrips.flatMap(trip => clipToYear(trip, year) ?? []),
     ),
-    longestTrip: yearTrips.reduce<TripSummary | null>(
-      (longest, trip) =>
-        longest && countDays(longest) >= countDays(trip) ? longest : trip,
-      null,
-    ),
+    longestTrip: findLongestRange(yearTrips),
   };
 }
 
