@@ -1,5 +1,6 @@
-import {isVisited, type MarkMap} from './marks';
+import {isVisited} from './marks';
 import {CONTINENTS, type Continent, type Country} from './places';
+import type {MarkStatus} from './userData';
 
 /** The 193 UN members, the Vatican and Palestine. */
 export const WORLD_COUNTRY_COUNT = 195;
@@ -24,7 +25,7 @@ export function getWorldPercentage(visitedCount: number): number {
 
 export function computeWorldProgress(
   countries: readonly Country[],
-  countryMarks: MarkMap,
+  countryMarks: ReadonlyMap<string, {status: MarkStatus}>,
 ): WorldProgress {
   const visitedCountries = countries.filter(country =>
     isVisited(countryMarks.get(country.iso2)?.status),

@@ -40,6 +40,13 @@ export const scenarios: Scenario[] = [
       await openStats(app);
     },
   },
+  {
+    name: 'error',
+    prepare: async app => {
+      await app.setSwitches({databaseFailure: 'read'});
+      await openStats(app);
+    },
+  },
   {name: 'year-in-review', options: {profile: 'demo'}, prepare: openReview},
   {
     name: 'share-card',

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 
 import type {YearReview} from '../../domain/yearReview';
 import {useFormatters} from '../../providers/LocaleProvider';
-import {getCountry} from '../../services/reference/countries';
+import {countSovereignCountries} from '../../services/reference/countries';
 import {createThemedStyles} from '../../styles/createThemedStyles';
 import {SPACING} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
@@ -19,18 +19,17 @@ interface YearCardProps {
   isPoster?: boolean;
 }
 
-function countStates(iso2s: readonly string[]): number {
-  return iso2s.filter(iso2 => getCountry(iso2)?.isSovereign).length;
-}
-
 export function YearCard({review, isPoster}: YearCardProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const {formatNumber} = useFormatters();
-  const firstTimeCount = countStates(review.firstTimeIso2s);
+  const firstTimeCount = countSovereignCountries(review.firstTimeIso2s);
   const scaleLimit = {maxFontSizeMultiplier: isPoster ? 1 : 1.5};
   const figures = [
-    {labelKey: 'countries', count: countStates(review.countryIso2s)},
+    {
+      labelKey: 'countries',
+      count: countSovereignCountries(review.countryIso2s),
+    },
     {labelKey: 'cities', count: review.cityIds.length},
     {labelKey: 'trips', count: review.tripCount},
     {labelKey: 'days', count: review.dayCount},

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {BookScope} from '../../domain/travelBook/scope';
 import {isBookEmpty, summarizeBook} from '../../domain/travelBook/summary';
 import type {TripSummary} from '../../domain/trips';
-import {useMarks} from '../marks/useMarks';
+import {useTravelHistory} from '../stats/useTravelHistory';
 import {TripsEmptyState} from '../trips/TripsEmptyState';
 import {FailureStep} from './FailureStep';
 import {OptionsStep} from './OptionsStep';
@@ -22,12 +22,7 @@ export function BookSteps({
   initialTripId,
 }: BookStepsProps): ReactElement {
   const {t} = useTranslation();
-  const countryMarks = useMarks('country');
-  const cityMarks = useMarks('city');
-  const history = useMemo(
-    () => ({trips, countryMarks, cityMarks}),
-    [trips, countryMarks, cityMarks],
-  );
+  const history = useTravelHistory(trips);
   const [scope, setScope] = useState<BookScope>(
     initialTripId ? {kind: 'trip', tripId: initialTripId} : {kind: 'all'},
   );

@@ -1,5 +1,5 @@
 import {countDistinctDays} from '../dates';
-import {isVisited, type MarkMap} from '../marks';
+import {getVisitedRefIds} from '../marks';
 import type {TripPlaces, TripSummary} from '../trips';
 import type {MarkStatus} from '../userData';
 import {computeYearReview, type TravelHistory} from '../yearReview';
@@ -13,12 +13,6 @@ export interface BookSummary extends TripPlaces {
   /** The map colour of each of `countryIso2s`. */
   countryStatuses: ReadonlyMap<string, {status: MarkStatus}>;
   dayCount: number;
-}
-
-function getVisitedRefIds(marks: MarkMap): string[] {
-  return [...marks.values()]
-    .filter(mark => isVisited(mark.status))
-    .map(mark => mark.refId);
 }
 
 function getTotals(

@@ -37,6 +37,11 @@ export function getCountry(iso2: string): Country | undefined {
   return countriesByIso2.get(iso2);
 }
 
+/** Returns how many of `iso2s` are among the 195 states. */
+export function countSovereignCountries(iso2s: readonly string[]): number {
+  return iso2s.filter(iso2 => getCountry(iso2)?.isSovereign).length;
+}
+
 /** Returns `iso2` itself if no country has that code. */
 export function getCountryName(iso2: string, locale: Locale): string {
   return getCountryNames(iso2, locale)?.name ?? iso2;

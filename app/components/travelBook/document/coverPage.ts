@@ -1,5 +1,5 @@
-import type {Book} from '../../../services/travelBook/loadBook';
 import {estimateTextWidth} from '../../../domain/travelBook/wrapText';
+import type {Book} from '../../../services/travelBook/loadBook';
 import {describeCover} from '../describeCover';
 import type {BookContext} from './BookContext';
 import {createFiguresBlock} from './figures';

@@ -1,13 +1,8 @@
-import {getCountry} from '../../../services/reference/countries';
+import {countSovereignCountries} from '../../../services/reference/countries';
 import type {Book} from '../../../services/travelBook/loadBook';
 import type {BookContext} from './BookContext';
 import {markup} from './markup';
 import type {Block} from './pagination';
-
-/** Territories are not counted, as on the Map and Stats screens. */
-export function countSovereignCountries(iso2s: readonly string[]): number {
-  return iso2s.filter(iso2 => getCountry(iso2)?.isSovereign).length;
-}
 
 /** Returns a row of the book's totals, without those that are zero. */
 export function createFiguresBlock(
@@ -24,7 +19,7 @@ export function createFiguresBlock(
     .filter(([, count]) => count > 0)
     .map(
       ([name, count]) =>
-        markup`<div class="figure"><b>${formatters.formatNumber(count)}</b>${t(`travelBook.book.${name}`, {count})}</div>`,
+        markup`<div class="figure"><b>${formatters.formatNumber(count)}</b>${t(`stats.review.${name}`, {count})}</div>`,
     );
   return {
     height: 60,

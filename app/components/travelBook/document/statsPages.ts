@@ -1,22 +1,22 @@
-import {countDays} from '../../../domain/dates';
-import {CONTINENTS, type Continent} from '../../../domain/places';
+import {countDays, findLongestRange} from '../../../domain/dates';
 import {
-  getWorldPercentage,
+  computeWorldProgress,
   WORLD_COUNTRY_COUNT,
+  type ContinentProgress,
+  type WorldProgress,
 } from '../../../domain/progress';
 import {getCountries} from '../../../services/reference/countries';
 import type {Book} from '../../../services/travelBook/loadBook';
 import type {BookContext} from './BookContext';
-import {countSovereignCountries, createFiguresBlock} from './figures';
+import {createFiguresBlock} from './figures';
 import {markup} from './markup';
 import {paginateBlocks, type Block, type Page} from './pagination';
 import {createTextBlocks} from './textBlocks';
 
-function createWorldBlock({t, formatters}: BookContext, book: Book): Block {
-  const visitedCount = countSovereignCountries(book.countryIso2s);
-  const percentage = formatters.formatPercentage(
-    getWorldPercentage(visitedCount),
-  );
+function createWorldBlock(
+  {t, formatters}: BookContext,
+  {visitedCount, percentage}: WorldProgress,
+): Block {
   const caption = t('travelBook.book.worldShare', {
     visitedCount,
     totalCount: WORLD_COUNTRY_COUNT,
@@ -25,22 +25,14 @@ function createWorldBlock({t, formatters}: BookContext, book: Book): Block {
     height: 132,
     spaceBefore: 24,
     render: () =>
-      markup`<div class="world"><b>${percentage}</b>${caption}</div>`,
+      markup`<div class="world"><b>${formatters.formatPercentage(percentage)}</b>${caption}</div>`,
   };
 }
 
 function createContinentBlock(
   {t}: BookContext,
-  book: Book,
-  continent: Continent,
+  {continent, visitedCount, totalCount}: ContinentProgress,
 ): Block {
-  const iso2s = getCountries()
-    .filter(country => country.isSovereign && country.continent === continent)
-    .map(country => country.iso2);
-  const totalCount = iso2s.length;
-  const visitedCount = iso2s.filter(iso2 =>
-    book.countryStatuses.has(iso2),
-  ).length;
   return {
     height: 28,
     spaceBefore: 14,
@@ -51,13 +43,11 @@ function createContinentBlock(
 }
 
 function createLongestTripBlocks(context: BookContext, book: Book): Block[] {
-  if (book.trips.length < 2) {
+  const trip = findLongestRange(book.trips);
+  if (!trip || book.trips.length === 1) {
     return [];
   }
   const {t} = context;
-  const trip = book.trips.reduce((longest, candidate) =>
-    countDays(candidate) > countDays(longest) ? candidate : longest,
-  );
   const label = t('travelBook.book.longestTrip', {count: countDays(trip)});
   return [
     ...createTextBlocks(context, 'label', label, 34),
@@ -67,14 +57,15 @@ function createLongestTripBlocks(context: BookContext, book: Book): Block[] {
 
 export function layOutStats(context: BookContext, book: Book): Page[] {
   const title = context.t('travelBook.book.statsTitle');
-  const [firstContinentBlock, ...continentBlocks] = CONTINENTS.map(continent =>
-    createContinentBlock(context, book, continent),
+  const progress = computeWorldProgress(getCountries(), book.countryStatuses);
+  const [firstContinentBlock, ...continentBlocks] = progress.continents.map(
+    continent => createContinentBlock(context, continent),
   );
   return paginateBlocks(
     title,
     [
       ...createTextBlocks(context, 'title', title),
-      createWorldBlock(context, book),
+      createWorldBlock(context, progress),
       {...createFiguresBlock(context, book), spaceBefore: 28},
       {...firstContinentBlock, spaceBefore: 34},
       ...continentBlocks,
