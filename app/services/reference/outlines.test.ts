@@ -1,5 +1,6 @@
 import {DETAIL_LEVELS} from '../../domain/geometry/outline';
-import {countVertices} from '../../domain/geometry/ring';
+import {projectCoordinates} from '../../domain/geometry/projection';
+import {containsPoint, countVertices} from '../../domain/geometry/ring';
 import {getCountries} from './countries';
 import {getCountryOutline, getCountryOutlines} from './outlines';
 
@@ -45,3 +46,20 @@ test.each(['FJ', 'KI', 'NZ', 'RU', 'US'])(
     expect(Math.max(...widths)).toBeLessThan(500_000);
   },
 );
+
+test.each([
+  ['Gardez', 'AF-PIA', {lat: 33.6, lon: 69.23}],
+  ['Ambato', 'EC-T', {lat: -1.25, lon: -78.62}],
+  ['Asmara', 'ER-MA', {lat: 15.34, lon: 38.93}],
+  ['Keren', 'ER-AN', {lat: 15.78, lon: 38.45}],
+  ['Linden', 'GY-UD', {lat: 6.01, lon: -58.31}],
+  ['Parika', 'GY-ES', {lat: 6.8, lon: -58.4}],
+])('%s is in the corrected region %s', (_, expectedId, coordinates) => {
+  const region = getCountryOutline(expectedId.slice(0, 2))
+    .getRegions()
+    .find(outline =>
+      containsPoint(getRings(outline, 'fine'), projectCoordinates(coordinates)),
+    );
+
+  expect(region.id).toBe(expectedId);
+});

@@ -41,10 +41,30 @@ export const COUNTRY_BY_SUBDIVISION: Readonly<Record<string, string>> = {
   'UA-43': 'UA',
 };
 
+/** By `adm1_code`, the feature that holds a division's geometry, where the source has swapped them. */
+export const GEOMETRY_SOURCE_BY_FEATURE: Readonly<Record<string, string>> = {
+  'ECU-1289': 'ECU-1290',
+  'ECU-1290': 'ECU-1289',
+  'ERI-1561': 'ERI-1563',
+  'ERI-1562': 'ERI-1564',
+  'ERI-1563': 'ERI-1562',
+  'ERI-1564': 'ERI-1561',
+  'GUY-671': 'GUY-679',
+  'GUY-673': 'GUY-674',
+  'GUY-674': 'GUY-673',
+  'GUY-676': 'GUY-680',
+  'GUY-677': 'GUY-671',
+  'GUY-678': 'GUY-677',
+  'GUY-679': 'GUY-678',
+  'GUY-680': 'GUY-676',
+};
+
 /** Region ids by `adm1_code`, where `iso_3166_2` is wrong or repeats. */
 export const REGION_BY_FEATURE: Readonly<Record<string, string>> = {
   'AFG-1753': 'AF-DAY',
+  'AFG-1759': 'AF-PKA',
   'AFG-1769': 'AF-PAN',
+  'AFG-3413': 'AF-PIA',
   'COL-1399': 'CO-DC',
   'HRV-1604': 'HR-11',
   'IRN-5490': 'IR-32',

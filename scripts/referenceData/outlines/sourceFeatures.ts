@@ -2,6 +2,7 @@ import {readFileSync} from 'node:fs';
 import type {MultiPolygon, Polygon, Position} from 'geojson';
 import * as v from 'valibot';
 import {LOCALES, type Locale} from '../../../app/domain/locales';
+import {GEOMETRY_SOURCE_BY_FEATURE} from './corrections';
 
 const EXPECTED_FEATURE_COUNT = 4596;
 
@@ -52,11 +53,18 @@ export function readSourceFeatures(): SourceFeature[] {
     sourceSchema,
     JSON.parse(readFileSync(sourcePath, 'utf8')),
   );
-  return features.map(({properties, geometry}) => ({
-    properties,
-    polygons:
-      geometry.type === 'Polygon'
-        ? [geometry.coordinates]
-        : geometry.coordinates,
-  }));
+  const geometriesByCode = Object.fromEntries(
+    features.map(({properties, geometry}) => [properties.adm1_code, geometry]),
+  );
+  return features.map(({properties}) => {
+    const code = properties.adm1_code;
+    const geometry = geometriesByCode[GEOMETRY_SOURCE_BY_FEATURE[code] ?? code];
+    return {
+      properties,
+      polygons:
+        geometry.type === 'Polygon'
+          ? [geometry.coordinates]
+          : geometry.coordinates,
+    };
+  });
 }
