@@ -17,9 +17,20 @@ const ISO2_BY_GADM_CODE = new Map(
   }),
 );
 
-/** The regions whose beans code is neither their HASC code nor their ISO 3166-2 code. */
+/** The regions whose beans code the rules in `findRegion` would miss or mistake. */
 const REGION_IDS_BY_CODE: Record<string, string | undefined> = {
+  CHL_AR: 'CL-AR',
+  CHL_LL: 'CL-LL',
+  CHL_LR: 'CL-LR',
+  COL_CU: 'CO-CUN',
   DEU_BR: 'DE-BB',
+  ECU_GU: 'EC-G',
+  ECU_PI: 'EC-P',
+  ESP_LO: 'ES-RI',
+  ESP_MU: 'ES-MC',
+  ESP_NA: 'ES-NC',
+  ESP_PM: 'ES-IB',
+  FIN_LP: 'FI-10',
   FRA_AC: 'FR-NAQ',
   FRA_AO: 'FR-GES',
   FRA_AR: 'FR-ARA',
@@ -33,16 +44,36 @@ const REGION_IDS_BY_CODE: Record<string, string | undefined> = {
   FRA_ND: 'FR-NOR',
   FRA_PL: 'FR-PDL',
   FRA_PR: 'FR-PAC',
-  ESP_LO: 'ES-RI',
-  ESP_MU: 'ES-MC',
-  ESP_NA: 'ES-NC',
-  ESP_PM: 'ES-IB',
+  HND_CP: 'HN-SB',
+  HUN_PE: 'HU-PE',
   IND_AP: 'IN-AP',
+  IRN_TH: 'IR-07',
   ITA_16: 'IT-75',
   ITA_19: 'IT-82',
-  RUS_MoscowCity: 'RU-MOW',
+  KOR_CN: 'KR-46',
+  KOR_GB: 'KR-43',
+  KOR_GN: 'KR-44',
+  KOR_KB: 'KR-47',
+  KOR_KJ: 'KR-29',
+  KOR_TG: 'KR-27',
+  OMN_DH: 'OM-BU',
+  OMN_ZA: 'OM-ZA',
+  POL_02: 'PL-DS',
+  POL_18: 'PL-PK',
+  POL_20: 'PL-PD',
+  POL_26: 'PL-SK',
   RUS_MS: 'RU-MOS',
+  RUS_MoscowCity: 'RU-MOW',
+  THA_NK: 'TH-43',
+  TWN_KH: 'TW-KHH',
+  TWN_NT: 'TW-TPQ',
+  TWN_TG: 'TW-TXG',
+  TWN_TN: 'TW-TNN',
+  TWN_TP: 'TW-TPE',
 };
+
+/** One code for both Ceuta and Melilla, which does not say which of them was visited. */
+const AMBIGUOUS_CODE = 'ESP_ML';
 
 /** Elsewhere an ISO look-up would be wrong: CHN_HA is Hainan, and ISO CN-HA is Henan. */
 const ISO_CODED_COUNTRIES = ['ES', 'GB', 'IT'];
@@ -52,9 +83,14 @@ function findRegion(
   iso2: string,
   gazetteer: Gazetteer,
 ): Region | undefined {
+  if (code === AMBIGUOUS_CODE) {
+    return undefined;
+  }
   const suffix = code.slice(code.indexOf('_') + 1);
   const regionId = REGION_IDS_BY_CODE[code];
-  if (regionId !== undefined || ISO_CODED_COUNTRIES.includes(iso2)) {
+  // A HASC suffix has two letters, so a single one is ISO's: VEN_Z.
+  const isIsoCode = ISO_CODED_COUNTRIES.includes(iso2) || suffix.length === 1;
+  if (regionId !== undefined || isIsoCode) {
     return gazetteer.getRegion(regionId ?? `${iso2}-${suffix}`);
   }
   // A region without a HASC code has its name there: BEL_Wallonie.

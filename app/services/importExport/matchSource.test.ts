@@ -6,6 +6,7 @@ import {
 import {createPolarstepsTrip} from '../../../dev/testing/importSamples';
 import {parseText} from '../../domain/import/parseText';
 import {LOCALES} from '../../domain/locales';
+import {createI18n} from '../../i18n/createI18n';
 import {getCountries, getCountryName} from '../reference/countries';
 import {matchSource} from './matchSource';
 
@@ -96,6 +97,22 @@ describe('a list', () => {
       expect(marks.map(({target}) => target.refId ?? target)).toEqual(iso2s);
     },
   );
+
+  test.each(LOCALES)('matches the whole placeholder in %s', async locale => {
+    const placeholder = createI18n(locale).t('importExport.input.placeholder');
+
+    const {marks, issues} = await matchSource(
+      harness.context.referenceDatabase,
+      parseText(placeholder),
+      locale,
+      createImportControl(),
+    );
+
+    expect({
+      places: marks.map(({target}) => target.city?.name ?? target.refId),
+      issues,
+    }).toEqual({places: ['FR', 'JP', 'PE', 'Kyoto', 'Denver'], issues: []});
+  });
 
   test('does not read the code after an unknown city as a country', async () => {
     expect(await getPlaces('Gotham Falls, CA')).toEqual([]);
@@ -203,10 +220,20 @@ describe('a beans backup', () => {
     ['CHN_HA', 'CN-HI'],
     ['FRA_BT', 'FR-BRE'],
     ['ITA_52', 'IT-52'],
+    ['AFG_PT', 'AF-PIA'],
+    ['HND_CP', 'HN-SB'],
+    ['OMN_DH', 'OM-BU'],
+    ['VEN_Z', 'VE-Z'],
   ])('matches the region %s to %s', async (code, expectedId) => {
     expect(
       await getPlaces(createBackup({[code.slice(0, 3)]: -1, [code]: 1})),
     ).toEqual([expectedId.slice(0, 2), expectedId]);
+  });
+
+  test('reports a code that covers two regions as unmatched', async () => {
+    expect(await getIssues(createBackup({ESP_ML: 1}))).toMatchObject([
+      {text: 'ESP_ML', reason: 'unknownPlace'},
+    ]);
   });
 
   test('keeps the country of an unknown region', async () => {
