@@ -1,11 +1,8 @@
 import type {ReactElement} from 'react';
-import {useWindowDimensions} from 'react-native';
 
+import {useIsTextLarge} from '../../hooks/useIsTextLarge';
 import {ListRow, type ListRowProps} from '../../ui/ListRow';
 import {joinDetails} from './placeLabels';
-
-/** In points at the default text size. */
-const MIN_INLINE_WIDTH = 280;
 
 export interface PreviewListRowProps extends ListRowProps {
   subtitle?: string;
@@ -21,8 +18,7 @@ export function PreviewListRow({
   trailingText,
   ...rowProps
 }: PreviewListRowProps): ReactElement {
-  const {width, fontScale} = useWindowDimensions();
-  return width / fontScale < MIN_INLINE_WIDTH ? (
+  return useIsTextLarge() ? (
     <ListRow
       {...rowProps}
       subtitle={joinDetails([trailingText, subtitle, value])}

@@ -7,10 +7,8 @@ import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useSaveOperation} from '../../hooks/useSaveOperation';
 import {QUERY_KEYS} from '../../providers/queryClient';
 import {showSnackbar} from '../../providers/SnackbarProvider';
-import {
-  undoImport,
-  type ImportResult,
-} from '../../services/importExport/applyImport';
+import type {ImportResult} from '../../services/importExport/applyImport';
+import {undoImport} from '../../services/importExport/undoImport';
 import {SPACING} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
 import {Button} from '../../ui/Button';

@@ -17,16 +17,11 @@ export interface PlannedMark {
 
 const STATUS_RANKS: Record<MarkStatus, number> = {want: 0, been: 1, lived: 2};
 
-/** Returns the higher status, and the earlier year among the values that are visits. */
-export function mergeMarkValues(
-  first: MarkValue,
-  second: MarkValue,
-): MarkValue {
+/** Returns the higher status, and the earlier year. A Want mark keeps the year of an earlier visit. */
+function mergeMarkValues(first: MarkValue, second: MarkValue): MarkValue {
   const {status} =
     STATUS_RANKS[second.status] > STATUS_RANKS[first.status] ? second : first;
-  const years = [first, second]
-    .filter(value => isVisited(value.status) === isVisited(status))
-    .flatMap(value => value.firstVisitedYear ?? []);
+  const years = [first, second].flatMap(value => value.firstVisitedYear ?? []);
   return {
     status,
     firstVisitedYear: years.length > 0 ? Math.min(...years) : null,

@@ -9,7 +9,8 @@ import {DEFAULT_CHOICES} from '../../domain/import/importChoices';
 import {openPhotoDirectory} from '../photos/photoFiles';
 import {getAllMarks} from '../storage/importRepository';
 import {getTrips, markPlacesVisited} from '../storage/tripRepository';
-import {applyImport, readSavedData, undoImport} from './applyImport';
+import {applyImport, readSavedData} from './applyImport';
+import {undoImport} from './undoImport';
 
 const TRIPS_CSV =
   'Trip,Start,End,Countries,Cities\nAndes,2022-08-01,2022-08-20,"Chile, Bolivia",Lima';
@@ -65,6 +66,16 @@ describe('merging marks', () => {
     await importFile('Chile 2015, Peru 2015');
 
     expect(await getMarks(context)).toEqual(['CL been 2010', 'PE been 2015']);
+  });
+
+  test('keeps the year of a saved Want mark that becomes Been', async () => {
+    const {context, importFile} = await createImportHarness({
+      data: {countries: {PE: ['want', 2010]}},
+    });
+
+    await importFile('Peru');
+
+    expect(await getMarks(context)).toEqual(['PE been 2010']);
   });
 
   test('does not take a first visit from a wish', async () => {
@@ -254,5 +265,59 @@ describe.each([
 
     expect(await readSavedData(context.userDatabase)).toEqual(expectedData);
     expect(await listPhotoFiles(context)).toEqual([]);
+  });
+});
+
+describe('an undo after later edits', () => {
+  const EDIT_TRIP_SQL =
+    "UPDATE trip SET note = 'Edited', updated_at = '2100-01-01T00:00:00.000Z'";
+
+  test('keeps an edited mark and reverts the others', async () => {
+    const {context, importFile} = await createImportHarness();
+    const result = await importFile('Chile, Peru');
+    await context.userDatabase.execute(
+      "UPDATE place_mark SET status = 'lived', updated_at = '2100-01-01T00:00:00.000Z' WHERE ref_id = 'PE'",
+    );
+
+    await undoImport(context, result);
+
+    expect(await getMarks(context)).toEqual(['PE lived']);
+  });
+
+  test('does not restore a mark that was cleared', async () => {
+    const {context, importFile} = await createImportHarness({
+      data: {countries: {PE: 'want'}},
+    });
+    const result = await importFile('Peru');
+    await context.userDatabase.execute('DELETE FROM place_mark');
+
+    await undoImport(context, result);
+
+    expect(await getMarks(context)).toEqual([]);
+  });
+
+  test('keeps an edited trip with its places and photo files', async () => {
+    const {context, importFile} = await createImportHarness();
+    const result = await importFile(await createArchive(2));
+    await context.userDatabase.execute(EDIT_TRIP_SQL);
+    const expectedTrips = await getTrips(context.userDatabase);
+
+    await undoImport(context, result);
+
+    expect(await getTrips(context.userDatabase)).toEqual(expectedTrips);
+    expect(await listPhotoFiles(context)).toHaveLength(2);
+  });
+
+  test('keeps the places that were merged into an edited trip', async () => {
+    const {context, importFile} = await createImportHarness({
+      data: {trips: [SAVED_TRIP]},
+    });
+    const result = await importFile(TRIPS_CSV);
+    await context.userDatabase.execute(EDIT_TRIP_SQL);
+    const expectedTrips = await getTrips(context.userDatabase);
+
+    await undoImport(context, result);
+
+    expect(await getTrips(context.userDatabase)).toEqual(expectedTrips);
   });
 });

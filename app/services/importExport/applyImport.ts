@@ -17,13 +17,8 @@ import type {
 import {removePhotoFiles} from '../photos/photoFiles';
 import {storePhoto} from '../photos/storePhoto';
 import {DiskFullError} from '../platform/FileSystem';
-import {
-  deleteTripPhotos,
-  deleteTripPlaces,
-  deleteTrips,
-  getAllMarks,
-} from '../storage/importRepository';
-import {deleteMarks, saveMarks} from '../storage/markRepository';
+import {getAllMarks} from '../storage/importRepository';
+import {saveMarks} from '../storage/markRepository';
 import {getSettings} from '../storage/settingsRepository';
 import type {SqlExecutor} from '../storage/sqlDatabase';
 import {
@@ -179,31 +174,4 @@ export async function applyImport(
     );
     throw error;
   }
-}
-
-/** Removes what the import added and restores the marks that it changed, in one transaction. */
-export async function undoImport(
-  {fileSystem, userDatabase}: ImportContext,
-  {changes, rows}: ImportResult,
-): Promise<void> {
-  await userDatabase.runTransaction(async transaction => {
-    await deleteMarks(transaction, rows.marks);
-    await saveMarks(
-      transaction,
-      changes.marks.flatMap(({savedMark}) => savedMark ?? []),
-    );
-    await deleteTripPhotos(
-      transaction,
-      rows.tripPhotos.map(photo => photo.id),
-    );
-    await deleteTripPlaces(transaction, rows.tripPlaces);
-    await deleteTrips(
-      transaction,
-      rows.trips.map(trip => trip.id),
-    );
-  });
-  await removePhotoFiles(
-    fileSystem,
-    rows.tripPhotos.map(photo => photo.localUri),
-  );
 }
