@@ -1,7 +1,7 @@
 import type {MarkStatus} from '../userData';
 import type {ImportSource, MarkEntry} from './importSource';
 import {parseYear} from './parseDate';
-import type {Table, TableRow} from './readTable';
+import {joinCells, type Table, type TableRow} from './readTable';
 import {createRowQuery} from './rowQuery';
 import {parseCheckbox, parseStatus} from './vocabulary';
 
@@ -38,11 +38,15 @@ export function parseMarkTable(table: Table): ImportSource {
   const marks: MarkEntry[] = [];
   const issues = [...table.issues];
   for (const row of table.rows) {
-    const {line, text, cells} = row;
+    const {line, rawCells, cells} = row;
     const query = createRowQuery(row);
     const rowStatus = readRowStatus(row, table);
     if (query === null || rowStatus === null) {
-      issues.push({line, text, reason: query ? 'notVisited' : 'missingPlace'});
+      issues.push({
+        line,
+        text: joinCells(rawCells),
+        reason: query ? 'notVisited' : 'missingPlace',
+      });
       continue;
     }
     const year = cells.year === undefined ? null : parseYear(cells.year);

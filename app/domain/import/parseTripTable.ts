@@ -6,7 +6,7 @@ import type {
   TripEntry,
 } from './importSource';
 import {parseDate, type DateReadings} from './parseDate';
-import type {Table, TableRow} from './readTable';
+import {joinCells, type Table, type TableRow} from './readTable';
 import {createRowQuery} from './rowQuery';
 
 interface DatedRow extends TableRow {
@@ -93,11 +93,11 @@ export function parseTripTable(
   const tripsByKey = new Map<string, TripEntry>();
   const issues = [...table.issues];
   for (const row of rows) {
-    const {line, text, cells} = row;
+    const {line, rawCells, cells} = row;
     // Without an ambiguous date, either order gives the same result.
     const rowTrip = createTrip(row, dateOrder ?? 'dayFirst');
     if (typeof rowTrip === 'string') {
-      issues.push({line, text, reason: rowTrip});
+      issues.push({line, text: joinCells(rawCells), reason: rowTrip});
       continue;
     }
     const key = [

@@ -15,8 +15,8 @@ import {parseStatus, type ColumnRole} from './vocabulary';
 export interface TableRow {
   /** The one-based line on which the row starts. */
   line: number;
-  /** The non-blank cells of the whole row, for display. */
-  text: string;
+  /** Every cell of the row as it was read. */
+  rawCells: readonly string[];
   /** Trimmed. A blank cell is absent. */
   cells: Partial<Record<ColumnRole, string>>;
 }
@@ -59,7 +59,8 @@ const ROLE_ALIASES: Record<
   trips: {name: 'trip', year: 'start'},
 };
 
-function joinCells(cells: readonly string[]): string {
+/** Returns the non-blank `cells` as one line, for display. */
+export function joinCells(cells: readonly string[]): string {
   return cells
     .map(cell => cell.trim())
     .filter(cell => cell !== '')
@@ -91,7 +92,7 @@ function assignRoles(
 }
 
 function createRow({line, cells}: CsvRecord, roles: Header['roles']): TableRow {
-  const row: TableRow = {line, text: joinCells(cells), cells: {}};
+  const row: TableRow = {line, rawCells: cells, cells: {}};
   roles.forEach((role, index) => {
     const cell = unescapeFormula(cells[index]?.trim() ?? '');
     if (role !== undefined && cell !== '') {
@@ -150,7 +151,7 @@ export function readTable(text: string): Table | null {
   const rows: TableRow[] = [];
   for (const record of dataRecords) {
     // Cells past the header come from an unquoted delimiter, which shifts the columns.
-    if (joinCells(record.cells.slice(roles.length)) === '') {
+    if (record.cells.slice(roles.length).every(cell => cell.trim() === '')) {
       rows.push(createRow(record, roles));
     } else {
       issues.push({
