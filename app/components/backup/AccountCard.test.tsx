@@ -45,13 +45,15 @@ test('the account can be deleted without Pro', async () => {
   expect(await fetchBackupMetadata(httpClient)).toBeNull();
 });
 
-test('a signed-out user who has lost Pro can still sign in', async () => {
-  await renderBackupSettings({
+test('a user without Pro can sign in on a phone that has never backed up', async () => {
+  const {user} = await renderBackupSettings({
     isSignedIn: false,
-    settings: {isPro: false, lastBackupAt: '2026-01-15T12:00:00.000Z'},
+    settings: {isPro: false},
   });
 
-  expect(await screen.findByText('Sign in')).toBeOnTheScreen();
+  await user.press(await screen.findByText('Sign in'));
+
+  expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
 });
 
 test('deleting the account offline keeps the session', async () => {

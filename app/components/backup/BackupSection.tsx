@@ -61,9 +61,6 @@ export function BackupSection(): ReactElement {
     );
   }
 
-  // A user who has lost Pro can still sign in, in order to delete the account.
-  const canSignIn = email === null && (isPro || lastBackupAt !== null);
-
   return (
     <>
       <SectionHeader title={t('backup.title')} />
@@ -85,11 +82,14 @@ export function BackupSection(): ReactElement {
           trailing={!isPro && <ProBadge />}
           onPress={handleRestorePress}
         />
-        {canSignIn && (
+        {/* Signing in needs no Pro, so that an account can be deleted from any phone. */}
+        {email === null && (
           <ListRow
             icon="account-circle-outline"
             title={t('backup.account.signIn')}
-            subtitle={t('backup.account.signInHint')}
+            subtitle={t(
+              isPro ? 'backup.account.signInHint' : 'backup.account.manageHint',
+            )}
             hasChevron
             onPress={() => navigation.navigate('BackupEmail')}
           />
