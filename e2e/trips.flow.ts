@@ -159,3 +159,23 @@ test('a vertical swipe closes the viewer', async () => {
   await app.page.getByTestId('photo-viewer').waitFor({state: 'detached'});
   expect(await getButton(app, 'Edit trip').isVisible()).toBe(true);
 });
+
+test('a new query in a scrolled city picker shows its best match', async () => {
+  const app = await openApp();
+  const {page} = app;
+  await openTripsTab(app);
+  await tapButton(app, 'New trip');
+  await searchCities(app, 's');
+  await page.getByRole('checkbox', {name: /^Shanghai/}).hover();
+  await page.mouse.wheel(0, 2000);
+  await page
+    .getByRole('checkbox', {name: /^Shanghai/})
+    .waitFor({state: 'detached'});
+
+  await page.getByRole('searchbox').fill('par');
+
+  const bestMatch = page.getByRole('checkbox', {name: /^Paris.*France/});
+  expect((await bestMatch.boundingBox()).y).toBeGreaterThan(
+    (await page.getByRole('searchbox').boundingBox()).y,
+  );
+});

@@ -1,7 +1,5 @@
-import {FlashList} from '@shopify/flash-list';
 import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 
 import {useSetting} from '../../hooks/useSettings';
 import {useFormatters, useLocale} from '../../providers/LocaleProvider';
@@ -10,15 +8,12 @@ import {
   getCountryName,
   searchCountries,
 } from '../../services/reference/countries';
-import {SPACING} from '../../styles/tokens';
-import {AppText} from '../../ui/AppText';
-import {Button} from '../../ui/Button';
 import {CheckboxMark} from '../../ui/CheckboxMark';
 import {Flag} from '../../ui/Flag';
 import {HighlightedText} from '../../ui/HighlightedText';
 import {ListRow} from '../../ui/ListRow';
-import {ListSheet} from '../../ui/ListSheet';
-import {SearchField} from '../../ui/SearchField';
+import {PickerList} from '../../ui/PickerList';
+import {PickerSheet} from '../../ui/PickerSheet';
 
 interface CountryPickerSheetProps {
   selectedIso2s: readonly string[];
@@ -74,45 +69,19 @@ export function CountryPickerSheet({
   }
 
   return (
-    <ListSheet
+    <PickerSheet
       title={t('countryPicker.title')}
-      trailing={
-        <Button
-          label={t('common.done')}
-          variant="text"
-          style={styles.done}
-          onPress={onClose}
-        />
-      }
+      searchLabel={t('countryPicker.search')}
+      query={query}
+      onChangeQuery={setQuery}
       onClose={onClose}>
-      <SearchField
-        label={t('countryPicker.search')}
-        value={query}
-        onChangeText={setQuery}
-        style={styles.search}
-      />
-      <FlashList
+      <PickerList
         data={iso2s}
         keyExtractor={String}
         renderItem={renderRow}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{disabled: true}}
-        ListEmptyComponent={
-          <AppText
-            color="textMuted"
-            isCentered
-            numberOfLines={3}
-            style={styles.empty}>
-            {t('countryPicker.noResults', {query})}
-          </AppText>
-        }
+        query={query}
+        emptyMessage={t('countryPicker.noResults', {query})}
       />
-    </ListSheet>
+    </PickerSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  done: {paddingHorizontal: SPACING.sm},
-  search: {marginHorizontal: SPACING.lg, marginBottom: SPACING.sm},
-  empty: {padding: SPACING.xxl},
-});

@@ -15,9 +15,11 @@ import {FloatingAddButton} from '../../ui/FloatingAddButton';
 import {PendingQueries} from '../../ui/PendingQueries';
 import {Screen} from '../../ui/Screen';
 import {SegmentedControl} from '../../ui/SegmentedControl';
+import {TabList} from '../../ui/TabList';
 import {TabTitle} from '../../ui/TabTitle';
+import {useWishActions} from './useWishActions';
 import {useWishItems} from './useWishItems';
-import {WishCardList} from './WishCardList';
+import {WishCard} from './WishCard';
 import {WishlistEmptyState} from './WishlistEmptyState';
 
 export function WishlistScreen(): ReactElement {
@@ -25,6 +27,7 @@ export function WishlistScreen(): ReactElement {
   const navigation = useNavigation();
   const itemsQuery = useWishItems();
   const items = itemsQuery.data ?? [];
+  const {toggleItem} = useWishActions();
   const [filter, setFilter] = useState<WishFilter>('all');
   const hasItems = items.length > 0;
 
@@ -55,7 +58,14 @@ export function WishlistScreen(): ReactElement {
         />
       );
     }
-    return <WishCardList key={filter} items={visibleItems} />;
+    return (
+      <TabList
+        key={filter}
+        data={visibleItems}
+        keyExtractor={item => item.id}
+        renderItem={({item}) => <WishCard item={item} onToggle={toggleItem} />}
+      />
+    );
   }
 
   const summary = t('wishlist.summary', {

@@ -1,22 +1,17 @@
-import {FlashList} from '@shopify/flash-list';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 
 import type {City} from '../../../domain/places';
 import type {TripPlaces} from '../../../domain/trips';
 import {useLocale} from '../../../providers/LocaleProvider';
 import {getCountryName} from '../../../services/reference/countries';
-import {SPACING} from '../../../styles/tokens';
-import {AppText} from '../../../ui/AppText';
-import {Button} from '../../../ui/Button';
 import {Chip} from '../../../ui/Chip';
 import {ChipRow} from '../../../ui/ChipRow';
 import {ErrorState} from '../../../ui/ErrorState';
 import {Flag} from '../../../ui/Flag';
-import {ListSheet} from '../../../ui/ListSheet';
 import {LoadingState} from '../../../ui/LoadingState';
-import {SearchField} from '../../../ui/SearchField';
+import {PickerList} from '../../../ui/PickerList';
+import {PickerSheet} from '../../../ui/PickerSheet';
 import {useCitySearch} from '../../search/useCitySearch';
 import {CityOption} from './CityOption';
 
@@ -47,25 +42,18 @@ export function CityPickerSheet({
     if (!result) {
       return <LoadingState />;
     }
-    if (result.matches.length === 0) {
-      return (
-        <AppText
-          color="textMuted"
-          isCentered
-          numberOfLines={4}
-          style={styles.message}>
-          {result.query.trim() === ''
-            ? t('trips.cityPicker.prompt')
-            : t('trips.cityPicker.noResults', {query: result.query})}
-        </AppText>
-      );
-    }
     return (
-      <FlashList
+      <PickerList
+        // Another country's suggestions start at the top.
+        key={chosenIso2}
         data={result.matches}
         keyExtractor={match => String(match.city.id)}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{disabled: true}}
+        query={result.query}
+        emptyMessage={
+          result.query.trim() === ''
+            ? t('trips.cityPicker.prompt')
+            : t('trips.cityPicker.noResults', {query: result.query})
+        }
         renderItem={({item}) => (
           <CityOption
             match={item}
@@ -79,23 +67,12 @@ export function CityPickerSheet({
   }
 
   return (
-    <ListSheet
+    <PickerSheet
       title={t('trips.cities')}
-      trailing={
-        <Button
-          label={t('common.done')}
-          variant="text"
-          style={styles.done}
-          onPress={onClose}
-        />
-      }
+      searchLabel={t('trips.cityPicker.search')}
+      query={query}
+      onChangeQuery={setQuery}
       onClose={onClose}>
-      <SearchField
-        label={t('trips.cityPicker.search')}
-        value={query}
-        onChangeText={setQuery}
-        style={styles.search}
-      />
       {suggestionIso2 !== undefined && places.countryIso2s.length > 1 && (
         <ChipRow>
           {places.countryIso2s.map(iso2 => (
@@ -111,12 +88,6 @@ export function CityPickerSheet({
         </ChipRow>
       )}
       {renderResults()}
-    </ListSheet>
+    </PickerSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  done: {paddingHorizontal: SPACING.sm},
-  search: {marginHorizontal: SPACING.lg, marginBottom: SPACING.sm},
-  message: {padding: SPACING.xxl},
-});

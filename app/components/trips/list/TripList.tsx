@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {TripSummary} from '../../../domain/trips';
-import {TabList} from '../TabList';
+import {TabList} from '../../../ui/TabList';
 import {TripsEmptyState} from '../TripsEmptyState';
 import {TripCard} from './TripCard';
 

@@ -8,8 +8,8 @@ import {
 } from '../../../domain/timeline';
 import type {TripSummary} from '../../../domain/trips';
 import type {UnescoVisit} from '../../../domain/userData';
+import {TabList} from '../../../ui/TabList';
 import {useMarks} from '../../marks/useMarks';
-import {TabList} from '../TabList';
 import {TripsEmptyState} from '../TripsEmptyState';
 import {FirstVisitEntry} from './FirstVisitEntry';
 import {SiteVisitEntry} from './SiteVisitEntry';

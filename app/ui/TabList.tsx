@@ -7,8 +7,8 @@ import {
 import {type ReactElement, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 
-import {SPACING} from '../../styles/tokens';
-import {ADD_BUTTON_CLEARANCE} from '../../ui/FloatingAddButton';
+import {SPACING} from '../styles/tokens';
+import {ADD_BUTTON_CLEARANCE} from './FloatingAddButton';
 
 /** A tab's list: it clears the add button, and scrolls to the top on a second tap of the tab. */
 export function TabList<Item>(listProps: FlashListProps<Item>): ReactElement {
@@ -17,6 +17,7 @@ export function TabList<Item>(listProps: FlashListProps<Item>): ReactElement {
   return (
     <FlashList
       ref={listRef}
+      // By default the list would keep a new first item above the visible area.
       maintainVisibleContentPosition={{disabled: true}}
       contentContainerStyle={styles.content}
       {...listProps}
