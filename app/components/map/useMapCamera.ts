@@ -39,6 +39,7 @@ export interface MapCamera {
 export function useMapCamera(initialCamera: Camera, size: Size): MapCamera {
   const liveCamera = useSharedValue(initialCamera);
   const [settledCamera, setSettledCamera] = useState(initialCamera);
+  const hasPinched = useSharedValue(false);
   const isMotionReduced = useReducedMotion();
 
   const commitCamera = (camera: Camera): void =>
@@ -65,15 +66,22 @@ export function useMapCamera(initialCamera: Camera, size: Size): MapCamera {
   const pan = Gesture.Pan()
     .withTestId('map-pan')
     .averageTouches(true)
-    .onBegin(() => cancelAnimation(liveCamera))
+    .onBegin(() => {
+      cancelAnimation(liveCamera);
+      hasPinched.set(false);
+    })
     .onChange(({changeX, changeY}) => {
       liveCamera.set(
         panCamera(liveCamera.get(), {x: changeX, y: changeY}, size),
       );
     })
     .onFinalize(({velocityX, velocityY}, wasActive) => {
-      const isFling = Math.hypot(velocityX, velocityY) >= MIN_INERTIA_SPEED;
-      if (wasActive && isFling && !isMotionReduced) {
+      // Android reports the velocity of one finger, which is high after a pinch that moved nothing.
+      const isFling =
+        wasActive &&
+        !hasPinched.get() &&
+        Math.hypot(velocityX, velocityY) >= MIN_INERTIA_SPEED;
+      if (isFling && !isMotionReduced) {
         const offset = {
           x: velocityX * INERTIA_SECONDS,
           y: velocityY * INERTIA_SECONDS,
@@ -89,6 +97,7 @@ export function useMapCamera(initialCamera: Camera, size: Size): MapCamera {
 
   const pinch = Gesture.Pinch()
     .withTestId('map-pinch')
+    .onStart(() => hasPinched.set(true))
     .onChange(({scaleChange, focalX, focalY}) => {
       const focus = {x: focalX, y: focalY};
       liveCamera.set(zoomCamera(liveCamera.get(), scaleChange, focus, size));
