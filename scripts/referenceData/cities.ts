@@ -2,9 +2,9 @@ import * as v from 'valibot';
 import type {City, Coordinates} from '../../app/domain/places';
 import {
   CITY_ABBREVIATIONS,
+  COUNTRIES_WITHOUT_ADMIN1_NAMES,
   EXCLUDED_ALTERNATE_NAME_PATTERN,
   EXCLUDED_FEATURE_CODES,
-  REASSIGNED_ADMIN1_COUNTRIES,
   RECODED_COUNTRIES,
 } from './corrections';
 import {parseSource, readPackageJson, readPackageText} from './files';
@@ -72,7 +72,7 @@ function readAdmin1Names(): Map<string, string> {
   return new Map(
     divisions
       .filter(
-        ({code}) => !REASSIGNED_ADMIN1_COUNTRIES.includes(code.slice(0, 2)),
+        ({code}) => !COUNTRIES_WITHOUT_ADMIN1_NAMES.includes(code.slice(0, 2)),
       )
       .map(({code, name}) => [code, name]),
   );

@@ -167,8 +167,11 @@ export const ADDED_FLAGS: Record<string, string | undefined> = {
 /** GeoNames feature codes of districts and of historical, abandoned or destroyed places. */
 export const EXCLUDED_FEATURE_CODES = ['PPLX', 'PPLH', 'PPLQ', 'PPLW', 'PPLCH'];
 
-/** GeoNames reassigned these countries' admin1 codes after the city list was dumped, so their cities get no region name. */
-export const REASSIGNED_ADMIN1_COUNTRIES = ['VN'];
+/** The cities of these countries get no region name. */
+export const COUNTRIES_WITHOUT_ADMIN1_NAMES = [
+  'TW', // GeoNames has four historical divisions, such as Takao and Fukien.
+  'VN', // GeoNames reassigned the codes after the city list was dumped.
+];
 
 /** GeoNames gives the cities of the added territories these codes, so the outlines decide. */
 export const RECODED_COUNTRIES = ['CY', 'GE', 'SO'];

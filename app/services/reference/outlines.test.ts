@@ -48,6 +48,7 @@ test.each(['FJ', 'KI', 'NZ', 'RU', 'US'])(
 );
 
 test.each([
+  ['Moscow', 'RU-MOW', {lat: 55.75, lon: 37.62}],
   ['Gardez', 'AF-PIA', {lat: 33.6, lon: 69.23}],
   ['Ambato', 'EC-T', {lat: -1.25, lon: -78.62}],
   ['Asmara', 'ER-MA', {lat: 15.34, lon: 38.93}],

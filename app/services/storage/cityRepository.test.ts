@@ -144,6 +144,12 @@ describe('searchCities', () => {
     expect(match.city.admin1).toBeNull();
   });
 
+  test('a Taiwanese city has no region name, since GeoNames has historical ones', async () => {
+    const [match] = await searchMatches('kaohsiung');
+
+    expect(match.city.admin1).toBeNull();
+  });
+
   test('hides the cities of a disputed territory when showDisputed is false', async () => {
     expect(await searchNames('hargeysa', {showDisputed: false})).toEqual([]);
   });

@@ -3,17 +3,25 @@ import * as v from 'valibot';
 import {LOCALES, type Locale} from '../../../app/domain/locales';
 import {
   COUNTRIES_WITHOUT_CLDR_NAMES,
-  REGION_NAME_CORRECTIONS,
+  ENGLISH_REGION_NAMES,
+  REGION_NAME_SUFFIXES,
 } from './corrections';
 import type {Division} from './divisions';
-import groupedRegionNames from './groupedRegionNames.json';
+import regionTranslations from './regionTranslations.json';
 
 /** A locale is absent if its name is unknown or equals the English one. */
 export type RegionNames = Partial<Record<Locale, string>>;
 
-/** Model-written translations for the regions that are groups of source features, which no source translates. */
-const GROUPED_REGION_NAMES: Readonly<Record<string, RegionNames>> =
-  groupedRegionNames;
+/** Model-written names, where the source has none (a group of features), a wrong one or an ambiguous one. */
+const REGION_TRANSLATIONS: Readonly<Record<string, RegionNames>> =
+  regionTranslations;
+
+/**
+ * A leading division type, or the preposition that Natural Earth leaves when it removes one:
+ * "canton de Genève", "Kanton Bern", "d'Anvers", "da Madeira".
+ */
+const TYPE_PREFIX_PATTERN =
+  /^(?:[CK]anton |(?:\p{Ll}+ )*(?:(?:d[aeiou]|de[ils]|dell[aeo]) |(?:d|dell|de l)'))(?=\p{Lu})/u;
 
 const subdivisionsSchema = v.object({
   subdivisions: v.object({
@@ -39,18 +47,13 @@ export function buildRegionNames(
   for (const locale of LOCALES) {
     const cldrNames = readCldrNames(locale);
     const entries = [...divisionsByRegion].map(([regionId, divisions]) => {
-      const cldrName = COUNTRIES_WITHOUT_CLDR_NAMES.includes(
-        divisions[0].countryIso2,
-      )
-        ? undefined
-        : cldrNames[regionId.replace('-', '').toLowerCase()];
       const name =
-        REGION_NAME_CORRECTIONS[regionId]?.[locale] ??
-        GROUPED_REGION_NAMES[regionId]?.[locale] ??
-        cldrName ??
+        (locale === 'en'
+          ? ENGLISH_REGION_NAMES[regionId]
+          : REGION_TRANSLATIONS[regionId]?.[locale]) ??
+        getCldrName(regionId, cldrNames) ??
         getSourceName(regionId, divisions, locale);
-      // CLDR tells equal names apart with a trailing superscript digit.
-      return {regionId, name: name?.replace(/[¹²³]$| Voivodeship$/, '')};
+      return {regionId, name};
     });
     const keys = entries.map(({regionId, name}) => regionId.slice(0, 3) + name);
     entries.forEach(({regionId, name}, index) => {
@@ -70,6 +73,20 @@ export function buildRegionNames(
   return namesByRegion;
 }
 
+function getCldrName(
+  regionId: string,
+  cldrNames: Record<string, string | undefined>,
+): string | undefined {
+  const countryIso2 = regionId.slice(0, 2);
+  if (COUNTRIES_WITHOUT_CLDR_NAMES.includes(countryIso2)) {
+    return undefined;
+  }
+  // CLDR tells equal names apart with a trailing superscript digit.
+  return cldrNames[regionId.replace('-', '').toLowerCase()]
+    ?.replace(/[¹²³]$/, '')
+    .replace(REGION_NAME_SUFFIXES[countryIso2] ?? '', '');
+}
+
 function getSourceName(
   regionId: string,
   divisions: readonly Division[],
@@ -79,5 +96,7 @@ function getSourceName(
     divisions.length === 1
       ? divisions[0]
       : divisions.find(({properties}) => properties.iso_3166_2 === regionId);
-  return namesake?.properties[`name_${locale}`];
+  return namesake?.properties[`name_${locale}`]
+    .replace(TYPE_PREFIX_PATTERN, '')
+    .replace(/^\p{Ll}/u, letter => letter.toLocaleUpperCase(locale));
 }
