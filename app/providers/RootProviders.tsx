@@ -1,4 +1,3 @@
-import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {QueryClientProvider} from '@tanstack/react-query';
 import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
@@ -11,6 +10,7 @@ import {DatabaseProvider} from './DatabaseProvider';
 import {PreferencesProvider} from './PreferencesProvider';
 import {createQueryClient} from './queryClient';
 import {ServicesContext} from './ServicesContext';
+import {SheetProvider} from './SheetProvider';
 import {SnackbarProvider} from './SnackbarProvider';
 
 interface RootProvidersProps {
@@ -36,9 +36,7 @@ export function RootProviders({
                 <ErrorBoundary>
                   <SnackbarProvider>
                     <ConfirmationProvider>
-                      <BottomSheetModalProvider>
-                        {children}
-                      </BottomSheetModalProvider>
+                      <SheetProvider>{children}</SheetProvider>
                     </ConfirmationProvider>
                   </SnackbarProvider>
                 </ErrorBoundary>

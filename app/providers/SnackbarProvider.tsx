@@ -8,14 +8,21 @@ import {
 } from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
+import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
 
 import {SPACING} from '../styles/tokens';
 import {Snackbar, type SnackbarAction} from '../ui/Snackbar';
+import {useServices} from './ServicesContext';
 import {useRequiredContext} from './useRequiredContext';
 
 const VISIBILITY_TIME_MS = 6000;
+
+/** The user of a screen reader first hears the message, and then has to find its action. */
+const SCREEN_READER_VISIBILITY_TIME_MS = 30000;
+
+const NO_ANIMATION = {type: 'timing', duration: 0} as const;
 
 const TOAST_CONFIG: ToastConfig = {
   snackbar: ({isVisible, text1, props, hide}) =>
@@ -48,12 +55,20 @@ interface SnackbarProviderProps {
 export function SnackbarProvider({
   children,
 }: SnackbarProviderProps): ReactElement {
+  const {device} = useServices();
+  const isMotionReduced = useReducedMotion();
   const safeAreaInsets = useSafeAreaInsets();
   // The toast library avoids the keyboard only on iOS.
   const keyboardHeight = useKeyboardState(state =>
     state.isVisible ? state.height : 0,
   );
   const [insets, setInsets] = useState<readonly {height: number}[]>([]);
+  const [isScreenReaderEnabled, setIsScreenReaderEnabled] = useState(false);
+
+  useEffect(
+    () => device.addScreenReaderListener(setIsScreenReaderEnabled),
+    [device],
+  );
 
   const addInset = useCallback<AddInset>(height => {
     const inset = {height};
@@ -76,7 +91,12 @@ export function SnackbarProvider({
           position="bottom"
           avoidKeyboard={false}
           bottomOffset={SPACING.md}
-          visibilityTime={VISIBILITY_TIME_MS}
+          animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+          visibilityTime={
+            isScreenReaderEnabled
+              ? SCREEN_READER_VISIBILITY_TIME_MS
+              : VISIBILITY_TIME_MS
+          }
         />
       </View>
     </AddInsetContext>

@@ -1,6 +1,7 @@
-import {useEffect, type ReactElement} from 'react';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {SPACING} from '../styles/tokens';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
@@ -10,9 +11,7 @@ interface FieldErrorProps {
 }
 
 export function FieldError({message}: FieldErrorProps): ReactElement {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <View style={styles.container}>

@@ -1,19 +1,13 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+
+import {useRegisterSheet} from '../providers/SheetProvider';
 
 interface SheetContainerProps {
   children?: ReactNode;
 }
 
-/** Keeps VoiceOver inside the sheet. `aria-modal` hides siblings, and this view is the navigator's sibling. */
+/** The library mounts this around a sheet, until the end of its closing animation. */
 export function SheetContainer({children}: SheetContainerProps): ReactElement {
-  return (
-    <View aria-modal style={styles.container}>
-      {children}
-    </View>
-  );
+  useRegisterSheet();
+  return <>{children}</>;
 }
-
-const styles = StyleSheet.create({
-  container: {position: 'absolute', inset: 0, pointerEvents: 'box-none'},
-});

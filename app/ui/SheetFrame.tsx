@@ -10,10 +10,10 @@ import {
 import {BackHandler, Keyboard, Platform} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {createThemedStyles} from '../styles/createThemedStyles';
-import {RADIUS, SHADOWS, SPACING} from '../styles/tokens';
+import {SPACING} from '../styles/tokens';
 import {ClearSheetBackdrop} from './ClearSheetBackdrop';
 import {SheetBackdrop} from './SheetBackdrop';
+import {SheetBackground} from './SheetBackground';
 import {SheetContainer} from './SheetContainer';
 import {SheetHandle} from './SheetHandle';
 
@@ -33,7 +33,6 @@ export function SheetFrame({
   onClose,
   children,
 }: SheetFrameProps): ReactElement {
-  const styles = useStyles();
   const {top} = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
   const requestClose = useEffectEvent(onClose);
@@ -78,19 +77,9 @@ export function SheetFrame({
       handleComponent={SheetHandle}
       backdropComponent={hasClearBackdrop ? ClearSheetBackdrop : SheetBackdrop}
       containerComponent={SheetContainer}
-      backgroundStyle={styles.background}
+      backgroundComponent={SheetBackground}
       onDismiss={handleDismiss}>
       {children}
     </BottomSheetModal>
   );
 }
-
-const useStyles = createThemedStyles(colors => ({
-  background: {
-    borderTopLeftRadius: RADIUS.xl,
-    borderTopRightRadius: RADIUS.xl,
-    borderRadius: 0,
-    backgroundColor: colors.surface,
-    boxShadow: SHADOWS.sheet,
-  },
-}));

@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {SPACING} from '../styles/tokens';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
@@ -23,6 +24,7 @@ export function SheetHeader({
   onClose,
 }: SheetHeaderProps): ReactElement {
   const {t} = useTranslation();
+  useAnnouncement(title);
   return (
     <View style={styles.header}>
       {leading}

@@ -36,6 +36,8 @@ export function createBrowserDevice(switches: Switches): Device {
     async openAppSettings() {
       console.info('On a phone, the system settings of the app open here.');
     },
+    // A browser does not reveal a screen reader.
+    addScreenReaderListener: () => () => undefined,
     playLightHaptic: () => undefined,
     keepScreenAwake: () => () => undefined,
     createUuid: () => crypto.randomUUID(),

@@ -37,6 +37,8 @@ export interface FakeDevice extends Device {
   isLaunchScreenVisible: boolean;
   appSettingsOpenCount: number;
   hapticCount: number;
+  /** Read when the app mounts. */
+  isScreenReaderEnabled: boolean;
   isScreenKeptAwake: boolean;
 }
 
@@ -51,6 +53,7 @@ export function createFakeDevice(
     isLaunchScreenVisible: true,
     appSettingsOpenCount: 0,
     hapticCount: 0,
+    isScreenReaderEnabled: false,
     isScreenKeptAwake: false,
     getLanguageTags: () => switches.languageTags,
     getRegionCode: () => switches.regionCode,
@@ -66,6 +69,10 @@ export function createFakeDevice(
     },
     openAppSettings: async () => {
       device.appSettingsOpenCount += 1;
+    },
+    addScreenReaderListener: listener => {
+      listener(device.isScreenReaderEnabled);
+      return () => undefined;
     },
     playLightHaptic: () => {
       device.hapticCount += 1;

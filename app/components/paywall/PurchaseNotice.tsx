@@ -1,7 +1,8 @@
-import {useEffect, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, View} from 'react-native';
+import {View} from 'react-native';
 
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {createThemedStyles} from '../../styles/createThemedStyles';
 import {RADIUS, SPACING} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
@@ -25,10 +26,7 @@ export function PurchaseNotice({kind}: PurchaseNoticeProps): ReactElement {
   const styles = useStyles();
   const message = t(`paywall.notices.${kind}`);
   const color = kind === 'failed' ? 'danger' : 'text';
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <View style={styles.notice}>

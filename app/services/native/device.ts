@@ -4,7 +4,7 @@ import {impactAsync, ImpactFeedbackStyle} from 'expo-haptics';
 import {activateKeepAwakeAsync, deactivateKeepAwake} from 'expo-keep-awake';
 import {NavigationBar} from 'expo-navigation-bar';
 import {setBackgroundColorAsync} from 'expo-system-ui';
-import {I18nManager, Linking, Platform} from 'react-native';
+import {AccessibilityInfo, I18nManager, Linking, Platform} from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import {getCountry, getLocales} from 'react-native-localize';
 
@@ -31,6 +31,14 @@ export const device: Device = {
   },
   hideLaunchScreen: () => BootSplash.hide({fade: true}),
   openAppSettings: () => Linking.openSettings(),
+  addScreenReaderListener: listener => {
+    AccessibilityInfo.isScreenReaderEnabled().then(listener, console.warn);
+    const subscription = AccessibilityInfo.addEventListener(
+      'screenReaderChanged',
+      listener,
+    );
+    return () => subscription.remove();
+  },
   playLightHaptic: () => {
     impactAsync(ImpactFeedbackStyle.Light).catch(console.warn);
   },

@@ -14,6 +14,8 @@ export interface Device {
   openAppSettings(): Promise<void>;
   /** Prevents auto-lock, which would suspend the app, until the returned function is called. */
   keepScreenAwake(): () => void;
+  /** Calls `listener` with the current state and after each change, until the returned function is called. */
+  addScreenReaderListener(listener: (isEnabled: boolean) => void): () => void;
   playLightHaptic(): void;
   createUuid(): string;
 }
