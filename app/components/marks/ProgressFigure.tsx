@@ -1,10 +1,14 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
+import {isRightToLeft} from '../../domain/locales';
 import {WORLD_COUNTRY_COUNT} from '../../domain/progress';
-import {useFormatters} from '../../providers/LocaleProvider';
+import {useFormatters, useLocale} from '../../providers/LocaleProvider';
 import {TEXT_VARIANTS} from '../../styles/typography';
 import {AppText} from '../../ui/AppText';
+
+/** The figure has no letter from which the text could take its direction. */
+const RIGHT_TO_LEFT_MARK = '\u200F';
 
 interface ProgressFigureProps {
   visitedCount: number;
@@ -17,9 +21,11 @@ export function ProgressFigure({
   percentage,
 }: ProgressFigureProps): ReactElement {
   const {formatNumber, formatPercentage} = useFormatters();
+  const locale = useLocale();
   const totalText = ` / ${formatNumber(WORLD_COUNTRY_COUNT)} · `;
   return (
     <AppText variant="display">
+      {isRightToLeft(locale) && RIGHT_TO_LEFT_MARK}
       {formatNumber(visitedCount)}
       <AppText
         variant="subheading"
