@@ -1,6 +1,7 @@
 import {
   createContext,
   useCallback,
+  useEffect,
   useState,
   type ReactElement,
   type ReactNode,
@@ -45,6 +46,9 @@ export function ConfirmationProvider({
     options => new Promise(resolve => setPending({...options, resolve})),
     [],
   );
+
+  // A second request replaces the dialog, which declines the first. A settled promise ignores this.
+  useEffect(() => () => pending?.resolve(false), [pending]);
 
   function settleConfirmation(isConfirmed: boolean): void {
     setPending(null);
