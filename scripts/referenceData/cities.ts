@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import type {City, Coordinates} from '../../app/domain/places';
 import {
   CITY_ABBREVIATIONS,
+  CITY_SUFFIX_PATTERN,
   COUNTRIES_WITHOUT_ADMIN1_NAMES,
   EXCLUDED_ALTERNATE_NAME_PATTERN,
   EXCLUDED_FEATURE_CODES,
@@ -86,7 +87,8 @@ function parseAlternateNames(commaSeparatedNames: string): string[] {
       name =>
         !EXCLUDED_ALTERNATE_NAME_PATTERN.test(name) ||
         CITY_ABBREVIATIONS.includes(name),
-    );
+    )
+    .flatMap(name => [name, name.replace(CITY_SUFFIX_PATTERN, '')]);
 }
 
 /** Returns the cities by population, largest first. */

@@ -184,6 +184,9 @@ export const RECODED_COUNTRIES = ['CY', 'GE', 'SO'];
 export const EXCLUDED_ALTERNATE_NAME_PATTERN =
   /^[A-Z]{3,5}$|^[A-Za-z]{2}$|^[a-z]/;
 
+/** The word for "city" that ends many Chinese, Japanese and Korean names: "교토 시", "広島市". Both forms are kept. */
+export const CITY_SUFFIX_PATTERN = / 시$|(?<=..)市$/;
+
 /** Abbreviations that travellers use and that the pattern above would exclude. */
 export const CITY_ABBREVIATIONS = [
   'CDMX',

@@ -46,6 +46,7 @@ describe('searchCities', () => {
     ['Wien', 'Vienna'],
     ['München', 'Munich'],
     ['東京', 'Tokyo'],
+    ['교토', 'Kyoto'],
     ['Москва', 'Moscow'],
     ['Roma', 'Rome'],
     ['NYC', 'New York City'],
