@@ -43,7 +43,9 @@ export interface PickedFile {
 
 export interface AppSession extends Touch {
   page: Page;
-  /** Translates into the locale that the app opened with. */
+  /** The locale that the app opened with. */
+  locale: Locale;
+  /** Translates into `locale`. */
   t: TFunction;
   cdpSession: CDPSession;
   backupServer: DevelopmentBackupServer;
@@ -82,6 +84,7 @@ export async function openApp(
   options: OpenAppOptions = {},
 ): Promise<AppSession> {
   const {width = 390, height = 844, pixelRatio = 1, colorScheme} = options;
+  const locale = options.settings?.locale ?? options.locale ?? 'en';
   const bundlePath = buildCachedBundle();
   const backupServer = await startDevelopmentBackupServer({});
   addCleanupTask(() => backupServer.stop());
@@ -133,7 +136,8 @@ export async function openApp(
   return {
     ...touch,
     page,
-    t: createI18n(options.settings?.locale ?? options.locale ?? 'en').t,
+    locale,
+    t: createI18n(locale).t,
     cdpSession,
     backupServer,
     restart: () => loadPage(page.url()),

@@ -1,10 +1,29 @@
 import {CITY_IDS} from '../../dev/profiles/demoProfile';
+import type {Switches} from '../../dev/fakes/switches';
 import {getPlaceRow, openCitiesTab} from '../harness/placeSteps';
 import type {Scenario} from './scenario';
 
 const SAINT_MAXIMIN_ID = 2978100;
 const PETROPAVLOVSK_KAMCHATSKY_ID = 2122104;
 const KINGSTOWN_ID = 3577887;
+
+/** The map loads the marked cities as it opens, so `switches` are set during onboarding. */
+function createPendingScenario(
+  name: string,
+  switches: Partial<Switches>,
+): Scenario {
+  return {
+    name,
+    options: {profile: 'demo', isOnboarded: false},
+    prepare: async app => {
+      await app.setSwitches(switches);
+      await app.tap(
+        app.page.getByRole('button', {name: app.t('onboarding.getStarted')}),
+      );
+      await openCitiesTab(app);
+    },
+  };
+}
 
 export const scenarios: Scenario[] = [
   {name: 'empty', prepare: openCitiesTab},
@@ -54,4 +73,6 @@ export const scenarios: Scenario[] = [
     },
     prepare: openCitiesTab,
   },
+  createPendingScenario('loading', {isDatabasePaused: true}),
+  createPendingScenario('error', {databaseFailure: 'read'}),
 ];

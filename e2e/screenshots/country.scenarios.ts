@@ -1,5 +1,8 @@
+import {getCountryName} from '../../app/services/reference/countries';
+import type {Switches} from '../../dev/fakes/switches';
 import type {AppSession} from '../harness/openApp';
 import {openFirstResult} from '../harness/placeSteps';
+import {openTrip} from '../tripActions';
 import type {Scenario} from './scenario';
 
 const HIMEJI_CASTLE_ID = 661;
@@ -25,6 +28,27 @@ function createAddCityScenario(name: string, countryName: string): Scenario {
     prepare: async app => {
       await openFirstResult(app, countryName);
       await app.tap(app.page.getByLabel(app.t('cities.add')));
+    },
+  };
+}
+
+/** Opens Portugal from Spain after setting `switches`, since the search itself needs the database. */
+function createPendingScenario(
+  name: string,
+  switches: Partial<Switches>,
+): Scenario {
+  return {
+    name,
+    prepare: async app => {
+      await openFirstResult(app, 'Spain');
+      const neighbour = app.page.getByRole('button', {
+        name: getCountryName('PT', app.locale),
+      });
+      await neighbour.waitFor();
+      await app.setSwitches(switches);
+      await app.tap(neighbour);
+      await app.page.mouse.move(160, 400);
+      await app.page.mouse.wheel(0, 400);
     },
   };
 }
@@ -80,21 +104,25 @@ export const scenarios: Scenario[] = [
   },
   createAddCityScenario('add-city', 'Japan'),
   createAddCityScenario('no-cities', 'Bouvet Island'),
-  ...(
-    [
-      ['loading', {isDatabasePaused: true}],
-      ['error', {databaseFailure: 'read'}],
-    ] as const
-  ).map(([name, switches]): Scenario => ({
-    name,
-    prepare: async app => {
-      await openFirstResult(app, 'Spain');
-      const neighbour = app.page.getByRole('button', {name: 'Portugal'});
-      await neighbour.waitFor();
-      await app.setSwitches(switches);
-      await app.tap(neighbour);
-      await app.page.mouse.move(160, 400);
-      await app.page.mouse.wheel(0, 400);
+  createPendingScenario('loading', {isDatabasePaused: true}),
+  createPendingScenario('error', {databaseFailure: 'read'}),
+  {
+    name: 'unknown-code',
+    options: {
+      data: {
+        trips: [
+          {
+            name: 'Restored trip',
+            startDate: '2025-03-01',
+            endDate: '2025-03-10',
+            countryIso2s: ['ZZ'],
+          },
+        ],
+      },
     },
-  })),
+    prepare: async app => {
+      await openTrip(app, 'Restored trip');
+      await app.tap(app.page.getByRole('button', {name: 'ZZ', exact: true}));
+    },
+  },
 ];

@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {CITY_IDS} from '../../../dev/profiles/demoProfile';
 import {enterQuery, renderSearch} from '../../../dev/testing/placeSteps';
+import {renderApp} from '../../../dev/testing/renderApp';
 import {getUnescoVisits} from '../../services/storage/unescoVisitRepository';
 
 const HIMEJI_ID = 661;
@@ -197,4 +198,22 @@ test('Retry shows the sections after a failed read', async () => {
   await user.press(retryButton);
 
   expect(await screen.findByLabelText('Add city')).toBeOnTheScreen();
+});
+
+test('says so for a code that the reference data lacks', async () => {
+  const trip = {
+    name: 'Restored trip',
+    startDate: '2025-03-01',
+    endDate: '2025-03-10',
+    countryIso2s: ['ZZ'],
+  };
+  const {user} = await renderApp({data: {trips: [trip]}});
+  await user.press(screen.getByRole('tab', {name: 'Trips'}));
+  await user.press(await screen.findByText('Restored trip'));
+
+  await user.press(await screen.findByRole('button', {name: 'ZZ'}));
+
+  expect(
+    await screen.findByText("This place isn't in this version"),
+  ).toBeOnTheScreen();
 });
