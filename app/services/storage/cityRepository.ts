@@ -23,6 +23,10 @@ interface CityMatchRow extends City {
   spellings: string | null;
 }
 
+/** Text that ends in a Han character or a Hangul syllable. */
+const EAST_ASIAN_NAME_PATTERN = /[\u4e00-\u9fff\uac00-\ud7af]$/;
+const CITY_SUFFIXES = [' 시', '시', '市'];
+
 /** Longer than any city's name. A longer query is not folded or sent to SQLite. */
 const MAX_QUERY_LENGTH = 200;
 
@@ -128,6 +132,15 @@ export function getLargestCities(
   );
 }
 
+/** GeoNames has many Korean, Japanese and Chinese names only with the word for "city": 교토 시, 경주시, 横滨市. */
+function getNameVariants(name: string): string[] {
+  const suffixes = EAST_ASIAN_NAME_PATTERN.test(name) ? CITY_SUFFIXES : [];
+  return [
+    ...getQueryVariants(name),
+    ...suffixes.map(suffix => foldText(name + suffix)),
+  ];
+}
+
 /**
  * Maps `foldText(name)` to every city with that whole name or alternate name, by
  * population. "St Louis" also finds "Saint Louis". A name without a match has no entry.
@@ -137,10 +150,7 @@ export async function findCitiesByName(
   names: readonly string[],
 ): Promise<Map<string, CityMatch[]>> {
   const variantsByName = Object.fromEntries(
-    Array.from(new Set(names), name => [
-      foldText(name),
-      getQueryVariants(name),
-    ]),
+    Array.from(new Set(names), name => [foldText(name), getNameVariants(name)]),
   );
   const rows = await database.query<CityMatchRow & {foldedName: string}>(
     `SELECT ${CITY_COLUMNS}, requested.key AS foldedName,
