@@ -1,7 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {changesTrip, type PlannedTrip} from '../../domain/import/planTrips';
+import {
+  changesTrip,
+  hasConflictingNote,
+  type PlannedTrip,
+} from '../../domain/import/planTrips';
 import {useFormatters, useLocale} from '../../providers/LocaleProvider';
 import {IconTile} from '../../ui/IconTile';
 import {getPlaceName, joinDetails} from './placeLabels';
@@ -40,6 +44,7 @@ export function PlannedTripRow({
       excessPhotoCount > 0 &&
         t('importExport.preview.excessPhotos', {count: excessPhotoCount}),
     ]),
+    hasConflictingNote(plannedTrip) && t('importExport.preview.keepsSavedNote'),
   ];
   return (
     <PlannedRow

@@ -17,14 +17,25 @@ export interface PlannedMark {
 
 const STATUS_RANKS: Record<MarkStatus, number> = {want: 0, been: 1, lived: 2};
 
+function getEarlierYear(
+  first: number | null,
+  second: number | null,
+): number | null {
+  return first === null || second === null
+    ? (first ?? second)
+    : Math.min(first, second);
+}
+
 /** Returns the higher status, and the earlier year. A Want mark keeps the year of an earlier visit. */
 function mergeMarkValues(first: MarkValue, second: MarkValue): MarkValue {
   const {status} =
     STATUS_RANKS[second.status] > STATUS_RANKS[first.status] ? second : first;
-  const years = [first, second].flatMap(value => value.firstVisitedYear ?? []);
   return {
     status,
-    firstVisitedYear: years.length > 0 ? Math.min(...years) : null,
+    firstVisitedYear: getEarlierYear(
+      first.firstVisitedYear,
+      second.firstVisitedYear,
+    ),
   };
 }
 

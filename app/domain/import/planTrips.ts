@@ -1,4 +1,5 @@
 import {
+  FREE_PHOTO_LIMIT,
   getRemainingPhotoCount,
   toPlaceReferences,
   type TripSummary,
@@ -12,15 +13,19 @@ export interface PlannedTrip {
   trip: ResolvedTrip;
   /** The id to keep for a new trip, if the input has a usable one. */
   exportedId: string | null;
-  /** The saved trip that this one merges into. Its name, dates and note stay. */
+  /** The saved trip that this one merges into. Its name and dates stay. */
   savedTrip: TripSummary | null;
+  /** The note that `savedTrip` gains because it has none. */
+  addedNote: string | null;
   /** The countries and cities that `savedTrip` lacks. */
   addedPlaces: Place[];
   /** The places that become Been, as saving a trip in the editor would make them. */
   markedPlaces: Place[];
-  /** How many of `trip.photoPaths` are stored. */
+  /** The entries of `trip.photoPaths` that `savedTrip` is taken to lack. */
+  photoPaths: readonly string[];
+  /** How many of `photoPaths` are stored. */
   photoCount: number;
-  /** How many of `trip.photoPaths` exceed the photo limit. */
+  /** How many of `photoPaths` exceed the photo limit. */
   excessPhotoCount: number;
   isExcluded: boolean;
 }
@@ -103,6 +108,31 @@ function planPlaces(
   return {addedPlaces, markedPlaces};
 }
 
+/**
+ * Stored photos are re-encoded and cannot be compared, so a trip that has any gets none.
+ * The exception is a trip at the free limit, where an import without Pro stopped.
+ */
+function planPhotos(
+  trip: ResolvedTrip,
+  savedTrip: TripSummary | null,
+  isPro: boolean,
+): Pick<PlannedTrip, 'photoPaths' | 'photoCount' | 'excessPhotoCount'> {
+  const savedCount = savedTrip?.photoCount ?? 0;
+  const photoPaths =
+    savedCount === 0 || savedCount === FREE_PHOTO_LIMIT
+      ? trip.photoPaths.slice(savedCount)
+      : [];
+  const photoCount = Math.min(
+    photoPaths.length,
+    getRemainingPhotoCount(savedCount, isPro) ?? Infinity,
+  );
+  return {
+    photoPaths,
+    photoCount,
+    excessPhotoCount: photoPaths.length - photoCount,
+  };
+}
+
 export function planTrips(
   trips: readonly ResolvedTrip[],
   choices: ImportChoices,
@@ -114,20 +144,14 @@ export function planTrips(
   return trips.map((trip, index) => {
     const key = `trip:${index}`;
     const savedTrip = pairedTrips[index];
-    // Stored photos are re-encoded and cannot be compared, so a trip that has any gets none.
-    const offeredCount = savedTrip?.photoCount ? 0 : trip.photoPaths.length;
-    const photoCount = Math.min(
-      offeredCount,
-      getRemainingPhotoCount(0, isPro) ?? offeredCount,
-    );
     return {
       key,
       trip,
       exportedId: exportedIds[index],
       savedTrip,
+      addedNote: savedTrip && !savedTrip.note ? trip.note : null,
       ...planPlaces(trip, savedTrip, choices),
-      photoCount,
-      excessPhotoCount: offeredCount - photoCount,
+      ...planPhotos(trip, savedTrip, isPro),
       isExcluded: choices.excludedKeys.has(key),
     };
   });
@@ -135,8 +159,19 @@ export function planTrips(
 
 export function changesTrip({
   savedTrip,
+  addedNote,
   addedPlaces,
   photoCount,
 }: PlannedTrip): boolean {
-  return savedTrip === null || addedPlaces.length > 0 || photoCount > 0;
+  return (
+    savedTrip === null ||
+    addedNote !== null ||
+    addedPlaces.length > 0 ||
+    photoCount > 0
+  );
+}
+
+/** Returns whether the input's note is left out because the saved trip has another. */
+export function hasConflictingNote({trip, savedTrip}: PlannedTrip): boolean {
+  return Boolean(trip.note && savedTrip?.note && trip.note !== savedTrip.note);
 }

@@ -10,7 +10,7 @@ import type {BackupContext} from './BackupContext';
 import type {OperationControl} from './operationControl';
 
 /** Half of the server's maximum, so a request meets the timeout on a link of about 300 kbit/s. */
-export const PART_BYTE_COUNT = 512 * 1024;
+const PART_BYTE_COUNT = 512 * 1024;
 
 /** Repeats `sendRequest` once after a dropped connection, such as a switch from Wi-Fi to mobile data. */
 async function retryIfUnreachable<Result>(

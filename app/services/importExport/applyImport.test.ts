@@ -8,6 +8,7 @@ import {createSolidImage} from '../../../dev/testing/nodeImages';
 import {DEFAULT_CHOICES} from '../../domain/import/importChoices';
 import {openPhotoDirectory} from '../photos/photoFiles';
 import {getAllMarks} from '../storage/importRepository';
+import {updateSettings} from '../storage/settingsRepository';
 import {getTrips, markPlacesVisited} from '../storage/tripRepository';
 import {applyImport, readSavedData} from './applyImport';
 import {undoImport} from './undoImport';
@@ -175,7 +176,49 @@ describe('merging trips', () => {
   });
 });
 
+describe('merging a note', () => {
+  const text = 'Trip,Start,End,Note\nAndes,2022-08-01,2022-08-20,Imported';
+
+  test.each([
+    [undefined, 'Imported'],
+    ['Saved', 'Saved'],
+  ])('a saved note %j becomes %j', async (note, expectedNote) => {
+    const {context, importFile} = await createImportHarness({
+      data: {trips: [{...SAVED_TRIP, note}]},
+    });
+
+    await importFile(text);
+
+    expect(await getTrips(context.userDatabase)).toMatchObject([
+      {note: expectedNote},
+    ]);
+  });
+
+  test('an undo removes the note that a saved trip gained', async () => {
+    const {context, importFile} = await createImportHarness({
+      data: {trips: [SAVED_TRIP]},
+    });
+    const result = await importFile(text);
+
+    await undoImport(context, result);
+
+    expect(await getTrips(context.userDatabase)).toMatchObject([{note: null}]);
+  });
+});
+
 describe('photos', () => {
+  test('a second import with Pro adds those past the free limit', async () => {
+    const {context, importFile} = await createImportHarness();
+    await importFile(await createArchive(12));
+    await updateSettings(context.userDatabase, {isPro: true});
+
+    await importFile(await createArchive(12));
+
+    expect(await getTrips(context.userDatabase)).toMatchObject([
+      {photoCount: 12},
+    ]);
+  });
+
   test.each([
     [false, 10],
     [true, 12],

@@ -33,6 +33,8 @@ import {reportProgress} from './reportProgress';
 interface ImportRows {
   marks: PlaceMark[];
   trips: Trip[];
+  /** The saved trips that gain a note. */
+  updatedTrips: Trip[];
   tripPlaces: TripPlace[];
   tripPhotos: TripPhoto[];
 }
@@ -66,10 +68,10 @@ async function storeTripPhotos(
 ): Promise<void> {
   const totalCount = trips.reduce((count, trip) => count + trip.photoCount, 0);
   let storedCount = 0;
-  for (const {key, trip, photoCount} of trips) {
+  for (const {key, photoPaths, photoCount} of trips) {
     const photos: StoredPhoto[] = [];
     batch.photosByTripKey.set(key, photos);
-    for (const path of trip.photoPaths) {
+    for (const path of photoPaths) {
       if (photos.length === photoCount) {
         break;
       }
@@ -119,6 +121,9 @@ function createRows(
         createdAt: now,
         updatedAt: now,
       })),
+    updatedTrips: trips.flatMap(({savedTrip, addedNote}) =>
+      savedTrip && addedNote ? [{...savedTrip, note: addedNote}] : [],
+    ),
     tripPlaces: trips.flatMap(({tripId, addedPlaces}) =>
       addedPlaces.map(({kind, refId}): TripPlace => ({
         tripId,
@@ -161,7 +166,7 @@ export async function applyImport(
       const changes = await planChanges(transaction);
       const rows = createRows(changes, batch, context);
       await saveMarks(transaction, rows.marks);
-      await upsertTrips(transaction, rows.trips);
+      await upsertTrips(transaction, [...rows.trips, ...rows.updatedTrips]);
       await insertTripPlaces(transaction, rows.tripPlaces);
       await insertTripPhotos(transaction, rows.tripPhotos);
       return {changes, rows, unreadablePhotoCount: batch.unreadableCount};

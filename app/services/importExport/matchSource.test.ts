@@ -5,6 +5,7 @@ import {
 } from '../../../dev/testing/importHarness';
 import {createPolarstepsTrip} from '../../../dev/testing/importSamples';
 import {parseText} from '../../domain/import/parseText';
+import {hasConflictingNote} from '../../domain/import/planTrips';
 import {LOCALES} from '../../domain/locales';
 import {createI18n} from '../../i18n/createI18n';
 import {getCountries, getCountryName} from '../reference/countries';
@@ -69,6 +70,8 @@ describe('a list', () => {
     ['London ON', ['London, Ontario', 'CA']],
     ['Córdoba (Spain)', ['Córdoba, Andalusia', 'ES']],
     ['München', ['Munich, Bavaria', 'DE']],
+    ['경주', ['Gyeongju, Gyeongsangbuk-do', 'KR']],
+    ['横滨', ['Yokohama, Kanagawa', 'JP']],
     ['Texas', ['US-TX', 'US']],
     ['🇺🇸 Georgia', ['US-GA', 'US']],
     [
@@ -291,3 +294,28 @@ test('reports progress up to 1', async () => {
 
   expect(onProgress.mock.calls.flat().slice(-2)).toEqual([0.5, 1]);
 });
+
+test.each([
+  ['Saved', false],
+  ['Imported', true],
+])(
+  'the note %j beside the saved note "Saved" conflicts: %s',
+  async (note, isConflict) => {
+    const {previewFile} = await createImportHarness({
+      data: {
+        trips: [
+          {
+            name: 'Alps',
+            startDate: '2020-01-01',
+            endDate: '2020-01-01',
+            note: 'Saved',
+          },
+        ],
+      },
+    });
+
+    const {plan} = await previewFile(`Trip,Date,Note\nAlps,2020-01-01,${note}`);
+
+    expect(hasConflictingNote(plan.trips[0])).toBe(isConflict);
+  },
+);

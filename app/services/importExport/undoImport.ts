@@ -8,7 +8,7 @@ import {
 } from '../storage/importRepository';
 import {deleteMarks, saveMarks} from '../storage/markRepository';
 import type {SqlExecutor} from '../storage/sqlDatabase';
-import {getTrips} from '../storage/tripRepository';
+import {getTrips, upsertTrips} from '../storage/tripRepository';
 import type {ImportResult} from './applyImport';
 import type {ImportContext} from './ImportContext';
 
@@ -50,6 +50,10 @@ async function revertTrips(
       .map(trip => trip.id),
   );
 
+  await upsertTrips(
+    transaction,
+    mergedTrips.filter(trip => uneditedIds.has(trip.id)),
+  );
   await deleteTripPhotos(
     transaction,
     rows.tripPhotos
@@ -67,7 +71,7 @@ async function revertTrips(
 }
 
 /**
- * Removes what the import added and restores the marks that it changed, in one
+ * Removes what the import added and restores what it changed, in one
  * transaction. A mark or trip that was edited or deleted since then stays as it is.
  */
 export async function undoImport(
