@@ -1,6 +1,6 @@
 import {readFileSync} from 'node:fs';
 
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {strToU8, unzipSync, zipSync} from 'fflate';
 
 import {VERSION_1_ARCHIVE_PATH} from '../../../dev/fixtures/version1/userData';
@@ -10,6 +10,7 @@ import {
   renderBackupSettings,
   waitUntilDialogCloses,
 } from '../../../dev/testing/renderBackupSettings';
+import {showSnackbar} from '../../providers/SnackbarProvider';
 
 function renderForOfflineFreeUser() {
   return renderBackupSettings({
@@ -47,6 +48,18 @@ test('a restored file shows in the Trips tab', async () => {
   await user.press(await screen.findByRole('tab', {name: 'Trips'}));
 
   expect(await screen.findByText('Réveillon em Lisboa')).toBeOnTheScreen();
+});
+
+test('a restore removes the Undo of an earlier change', async () => {
+  const {user} = await pickArchive(readFileSync(VERSION_1_ARCHIVE_PATH));
+  const confirmButton = await findButton('Replace and restore');
+  act(() => showSnackbar('Deleted', [{label: 'Undo', onPress: jest.fn()}]));
+  await screen.findByText('Undo');
+
+  await user.press(confirmButton);
+
+  await waitUntilDialogCloses();
+  expect(screen.queryByText('Undo')).not.toBeOnTheScreen();
 });
 
 test('a file from a newer version asks for an update', async () => {
