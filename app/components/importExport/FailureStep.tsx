@@ -1,12 +1,12 @@
-import {useEffect, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo} from 'react-native';
 
 import {
   MAX_ARCHIVE_GIGABYTES,
   MAX_ROW_COUNT,
   MAX_TEXT_MEGABYTES,
 } from '../../domain/import/limits';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import type {ImportFailure} from '../../services/importExport/importFailure';
 import {Button} from '../../ui/Button';
 import {EmptyState} from '../../ui/EmptyState';
@@ -24,7 +24,7 @@ export function FailureStep({
 }: FailureStepProps): ReactElement {
   const {t} = useTranslation();
   const title = t(`importExport.errors.${code}.title`);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
 
   return (
     <EmptyState

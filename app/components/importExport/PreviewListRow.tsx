@@ -4,13 +4,16 @@ import {useIsTextLarge} from '../../hooks/useIsTextLarge';
 import {ListRow, type ListRowProps} from '../../ui/ListRow';
 import {joinDetails} from './placeLabels';
 
+/** A checkbox, a flag and a pill leave a long name no room in a narrower window. */
+const MIN_INLINE_WIDTH = 340;
+
 export interface PreviewListRowProps extends ListRowProps {
   subtitle?: string;
   /** The meaning of `trailing` as text. */
   trailingText?: string;
 }
 
-/** A `ListRow` whose end joins the subtitle when large text leaves no room for it. */
+/** A `ListRow` whose end joins the subtitle when large text or a narrow window leaves no room for it. */
 export function PreviewListRow({
   subtitle,
   value,
@@ -18,7 +21,7 @@ export function PreviewListRow({
   trailingText,
   ...rowProps
 }: PreviewListRowProps): ReactElement {
-  return useIsTextLarge() ? (
+  return useIsTextLarge(MIN_INLINE_WIDTH) ? (
     <ListRow
       {...rowProps}
       subtitle={joinDetails([trailingText, subtitle, value])}

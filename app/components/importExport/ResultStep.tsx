@@ -1,9 +1,10 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {useQueryClient} from '@tanstack/react-query';
-import {useEffect, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useSaveOperation} from '../../hooks/useSaveOperation';
 import {QUERY_KEYS} from '../../providers/queryClient';
 import {showSnackbar} from '../../providers/SnackbarProvider';
@@ -33,7 +34,7 @@ export function ResultStep({result, onUndone}: ResultStepProps): ReactElement {
   const title = t('importExport.result.title');
   const hasTrips = result.changes.trips.length > 0;
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
 
   function revertImport(): Promise<boolean> {
     return runSaveOperation(async () => {
