@@ -5,6 +5,7 @@ import path from 'node:path';
 import Fastify from 'fastify';
 
 import type {PdfRequest} from '../../app/services/platform/PdfGenerator';
+import {acceptIdleWebSocket} from './acceptIdleWebSocket';
 import {printPdf} from './printPdf';
 import {PROJECT_ROOT} from './projectPaths';
 
@@ -78,6 +79,7 @@ export async function startPreviewServer({
     {bodyLimit: MAX_PDF_REQUEST_BYTES},
     request => printPdf(request.body),
   );
+  server.server.on('upgrade', acceptIdleWebSocket);
 
   return {url: await server.listen({host, port}), stop: () => server.close()};
 }
