@@ -10,6 +10,7 @@ export function LoadingState(): ReactElement {
   const {colors} = useTheme();
   return (
     <ActivityIndicator
+      accessible
       aria-label={t('common.loading')}
       size="large"
       color={colors.accent}

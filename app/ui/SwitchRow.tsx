@@ -27,6 +27,7 @@ export function SwitchRow({
     <ListRow
       role="switch"
       aria-label={title}
+      accessibilityHint={subtitle}
       aria-checked={isOn}
       title={title}
       subtitle={subtitle}
