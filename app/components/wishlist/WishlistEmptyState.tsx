@@ -9,11 +9,10 @@ import type {CountryStatuses} from '../map/staticMapLayers';
 
 const ILLUSTRATION_FRAME: MapFrame = {
   kind: 'bounds',
-  bounds: {west: -88, south: -30, east: -52, north: 8},
+  bounds: {west: -27, south: 62, east: -11, north: 68},
 };
 const ILLUSTRATION_STATUSES: CountryStatuses = new Map([
-  ['PE', {status: 'want'}],
-  ['BO', {status: 'want'}],
+  ['IS', {status: 'want'}],
 ]);
 
 interface WishlistEmptyStateProps {
