@@ -34,7 +34,7 @@ function setTimeZone({cdpSession}, timezoneId) {
   return cdpSession.send('Emulation.setTimezoneOverride', {timezoneId});
 }
 
-test('acceptance 5: trips on 1-10 and 8-12 March make 12 days abroad', async () => {
+test('acceptance check 5: trips on 1-10 and 8-12 March make 12 days abroad', async () => {
   const app = await openApp();
   await openTripsTab(app);
 
@@ -52,7 +52,7 @@ test('acceptance 5: trips on 1-10 and 8-12 March make 12 days abroad', async () 
   );
 });
 
-test('acceptance 6: an end date before the start date disables Save and shows an error', async () => {
+test('acceptance check 6: an end date before the start date disables Save and shows an error', async () => {
   const app = await openApp();
   await openTripsTab(app);
 
@@ -67,7 +67,7 @@ test('acceptance 6: an end date before the start date disables Save and shows an
   expect(await getButton(app, 'Save trip').isDisabled()).toBe(true);
 });
 
-test('acceptance 7: at 10 photos the add button opens the Paywall', async () => {
+test('acceptance check 7: at 10 photos the add button opens the Paywall', async () => {
   const app = await openAppWithPhotos(10);
   await openTripEditor(app, 'Alps');
 

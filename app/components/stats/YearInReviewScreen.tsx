@@ -1,18 +1,15 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {countDays} from '../../domain/dates';
 import {useSetting} from '../../hooks/useSettings';
 import type {ScreenProps} from '../../navigation/routes';
-import {useLocale} from '../../providers/LocaleProvider';
-import {getCountryName} from '../../services/reference/countries';
 import {SPACING} from '../../styles/tokens';
 import {Button} from '../../ui/Button';
 import {Card} from '../../ui/Card';
 import {Chip} from '../../ui/Chip';
 import {ChipRow} from '../../ui/ChipRow';
-import {Flag} from '../../ui/Flag';
 import {ListRow} from '../../ui/ListRow';
 import {Screen} from '../../ui/Screen';
 import {ScreenFooter} from '../../ui/ScreenFooter';
@@ -20,6 +17,7 @@ import {ScreenHeader} from '../../ui/ScreenHeader';
 import {ScreenScrollView} from '../../ui/ScreenScrollView';
 import {SectionHeader} from '../../ui/SectionHeader';
 import {useRequirePro} from '../paywall/useRequirePro';
+import {CountryChips} from '../trips/CountryChips';
 import {useYearReview} from './useYearReview';
 import {YearCard} from './YearCard';
 
@@ -28,7 +26,6 @@ export function YearInReviewScreen({
   navigation,
 }: ScreenProps<'YearInReview'>): ReactElement {
   const {t} = useTranslation();
-  const locale = useLocale();
   const isPro = useSetting('isPro');
   const requirePro = useRequirePro();
   const {year} = route.params;
@@ -69,16 +66,7 @@ export function YearInReviewScreen({
         {firstTimeIso2s.length > 0 && (
           <SectionHeader title={t('stats.review.firstTime')} />
         )}
-        <View style={styles.countries}>
-          {firstTimeIso2s.map(iso2 => (
-            <Chip
-              key={iso2}
-              label={getCountryName(iso2, locale)}
-              leading={<Flag iso2={iso2} width={20} />}
-              onPress={() => navigation.navigate('CountryDetail', {iso2})}
-            />
-          ))}
-        </View>
+        <CountryChips iso2s={firstTimeIso2s} />
       </ScreenScrollView>
       <ScreenFooter>
         <Button
@@ -96,5 +84,4 @@ export function YearInReviewScreen({
 const styles = StyleSheet.create({
   content: {paddingTop: SPACING.sm},
   longestTrip: {marginTop: SPACING.md},
-  countries: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm},
 });

@@ -54,7 +54,7 @@ test('Save is disabled, with the reason, until the trip has a name', async () =>
   expect(screen.getByText('Add a name to save this trip.')).toBeVisible();
 });
 
-test('acceptance 6: an end date before the start date disables Save and shows an error', async () => {
+test('acceptance check 6: an end date before the start date disables Save and shows an error', async () => {
   const app = await renderNewTrip();
 
   await app.setDates('2025-03-10', '2025-03-01');

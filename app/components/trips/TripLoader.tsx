@@ -4,8 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Button} from '../../ui/Button';
 import {EmptyState} from '../../ui/EmptyState';
-import {ErrorState} from '../../ui/ErrorState';
-import {LoadingState} from '../../ui/LoadingState';
+import {PendingQueries} from '../../ui/PendingQueries';
 import {Screen} from '../../ui/Screen';
 import {ScreenHeader} from '../../ui/ScreenHeader';
 import {type TripDetails, useTripDetails} from './useTripDetails';
@@ -19,17 +18,15 @@ interface TripLoaderProps {
 export function TripLoader({tripId, children}: TripLoaderProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {data, status, refetch} = useTripDetails(tripId);
+  const detailsQuery = useTripDetails(tripId);
 
-  if (data) {
-    return children(data);
+  if (detailsQuery.data) {
+    return children(detailsQuery.data);
   }
   return (
     <Screen>
       <ScreenHeader title={t('tabs.trips')} />
-      {status === 'pending' && <LoadingState />}
-      {status === 'error' && <ErrorState onRetry={refetch} />}
-      {status === 'success' && (
+      {detailsQuery.isSuccess ? (
         <EmptyState
           icon="bag-suitcase-off-outline"
           title={t('trips.detail.missingTitle')}
@@ -39,6 +36,8 @@ export function TripLoader({tripId, children}: TripLoaderProps): ReactElement {
             onPress={() => navigation.goBack()}
           />
         </EmptyState>
+      ) : (
+        <PendingQueries queries={[detailsQuery]} />
       )}
     </Screen>
   );

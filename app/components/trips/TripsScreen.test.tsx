@@ -27,7 +27,7 @@ test('the empty list offers a first trip and an import', async () => {
   ).toBeVisible();
 });
 
-test('acceptance 5: trips on 1-10 and 8-12 March make 12 days abroad', async () => {
+test('acceptance check 5: trips on 1-10 and 8-12 March make 12 days abroad', async () => {
   const app = await renderTripsTab();
 
   for (const {name, startDate, endDate} of [

@@ -3,16 +3,15 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {useFormatters, useLocale} from '../../../providers/LocaleProvider';
-import {getCountryName} from '../../../services/reference/countries';
+import {useFormatters} from '../../../providers/LocaleProvider';
 import {SPACING} from '../../../styles/tokens';
 import {AppText} from '../../../ui/AppText';
 import {Card} from '../../../ui/Card';
 import {Chip} from '../../../ui/Chip';
-import {Flag} from '../../../ui/Flag';
 import {Icon} from '../../../ui/Icon';
 import {ListRow} from '../../../ui/ListRow';
 import {SectionHeader} from '../../../ui/SectionHeader';
+import {CountryChips} from '../CountryChips';
 import {MapCard} from '../MapCard';
 import {TripMap} from '../TripMap';
 import {UpcomingBadge} from '../UpcomingBadge';
@@ -29,7 +28,6 @@ export function TripOverview({
 }: TripOverviewProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const locale = useLocale();
   const {formatNumber} = useFormatters();
   const describeDates = useDescribeDates();
   const hasPlaces = trip.countryIso2s.length > 0;
@@ -57,16 +55,7 @@ export function TripOverview({
         detail={hasPlaces ? formatNumber(trip.countryIso2s.length) : undefined}
       />
       {hasPlaces ? (
-        <View style={styles.chips}>
-          {trip.countryIso2s.map(iso2 => (
-            <Chip
-              key={iso2}
-              label={getCountryName(iso2, locale)}
-              leading={<Flag iso2={iso2} width={20} />}
-              onPress={() => navigation.navigate('CountryDetail', {iso2})}
-            />
-          ))}
-        </View>
+        <CountryChips iso2s={trip.countryIso2s} />
       ) : (
         <Card>
           <ListRow

@@ -70,7 +70,7 @@ test('Save is disabled while the progress of a batch shows', async () => {
   expect(screen.getByRole('button', {name: 'Save trip'})).toBeDisabled();
 });
 
-test('acceptance 7: at 10 photos the add button opens the Paywall for a free user', async () => {
+test('acceptance check 7: at 10 photos the add button opens the Paywall for a free user', async () => {
   const app = await renderEditor(10);
 
   await app.pressButton('Add photos');

@@ -68,7 +68,8 @@ export function TripForm({savedDetails}: TripFormProps): ReactElement {
   const disableGuard = useUnsavedChangesGuard(
     isDirty || photoPicker.progress !== null,
   );
-  const {isSaving, saveDraft} = useSaveTrip();
+  const savedPlaces = savedDetails?.trip ?? null;
+  const {isSaving, saveDraft} = useSaveTrip(savedPlaces);
   const requestDelete = useDeleteTrip(() => {
     disableGuard();
     navigation.dispatch(StackActions.pop(TRIP_SCREEN_COUNT));
@@ -130,7 +131,7 @@ export function TripForm({savedDetails}: TripFormProps): ReactElement {
         />
         <PlacesFields
           draft={draft}
-          savedPlaces={savedDetails?.trip ?? null}
+          savedPlaces={savedPlaces}
           updateDraft={updateDraft}
         />
         <PhotosField

@@ -1,8 +1,12 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {useRef, useState} from 'react';
 
-import type {TripDraft} from '../../../domain/trips';
-import type {MarkKind} from '../../../domain/userData';
+import {
+  getAddedPlaces,
+  toPlaceReferences,
+  type TripDraft,
+  type TripPlaces,
+} from '../../../domain/trips';
 import {useSaveOperation} from '../../../hooks/useSaveOperation';
 import {useDatabases} from '../../../providers/DatabasesContext';
 import {QUERY_KEYS} from '../../../providers/queryClient';
@@ -16,7 +20,8 @@ interface TripSaver {
   saveDraft: (draft: TripDraft) => Promise<boolean>;
 }
 
-export function useSaveTrip(): TripSaver {
+/** `savedPlaces` is null for a new trip. */
+export function useSaveTrip(savedPlaces: TripPlaces | null): TripSaver {
   const {userDatabase} = useDatabases();
   const {device, fileSystem} = useServices();
   const queryClient = useQueryClient();
@@ -25,8 +30,13 @@ export function useSaveTrip(): TripSaver {
   // A second tap can arrive before the render that disables the button.
   const isSubmittedRef = useRef(false);
 
-  function reloadMarks(kind: MarkKind): Promise<void> {
-    return queryClient.refetchQueries({queryKey: QUERY_KEYS.marks(kind)});
+  /** Saving marks only added places, so the other kinds of mark are unchanged. */
+  function reloadAddedMarks(draft: TripDraft): Promise<void>[] {
+    const addedPlaces = toPlaceReferences(getAddedPlaces(savedPlaces, draft));
+    const kinds = new Set(addedPlaces.map(place => place.kind));
+    return [...kinds].map(kind =>
+      queryClient.refetchQueries({queryKey: QUERY_KEYS.marks(kind)}),
+    );
   }
 
   async function writeDraft(draft: TripDraft): Promise<void> {
@@ -36,8 +46,7 @@ export function useSaveTrip(): TripSaver {
     });
     await Promise.all([
       queryClient.invalidateQueries({queryKey: QUERY_KEYS.trips}),
-      reloadMarks('country'),
-      reloadMarks('city'),
+      ...reloadAddedMarks(draft),
       removePhotoFiles(fileSystem, removedPhotoUris),
     ]);
   }
