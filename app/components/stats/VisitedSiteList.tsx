@@ -4,8 +4,9 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {isVisited, type MarkMap} from '../../domain/marks';
+import type {MarkMap} from '../../domain/marks';
 import type {UnescoSite} from '../../domain/places';
+import {selectSiteCountry} from '../../domain/unescoSites';
 import type {UnescoVisit} from '../../domain/userData';
 import {useRetainedKeys} from '../../hooks/useRetainedKeys';
 import {useDatabases} from '../../providers/DatabasesContext';
@@ -27,17 +28,14 @@ interface VisitedSiteListProps {
   visits: readonly UnescoVisit[];
 }
 
-/** A transboundary site appears once: under the first of its countries that is visited, or else its first. */
+/** A transboundary site appears once. */
 function groupSitesByCountry(
   sites: readonly UnescoSite[],
   countryMarks: MarkMap,
 ): Map<string, UnescoSite[]> {
   const sitesByIso2 = new Map<string, UnescoSite[]>();
   for (const site of sites) {
-    const iso2 =
-      site.countryIso2s.find(code =>
-        isVisited(countryMarks.get(code)?.status),
-      ) ?? site.countryIso2s[0];
+    const iso2 = selectSiteCountry(site, countryMarks);
     sitesByIso2.set(iso2, [...(sitesByIso2.get(iso2) ?? []), site]);
   }
   return sitesByIso2;

@@ -3,11 +3,13 @@ import {useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {selectSiteCountry} from '../../../domain/unescoSites';
 import type {CalendarDate} from '../../../domain/userData';
 import {useDatabases} from '../../../providers/DatabasesContext';
 import {useFormatters, useLocale} from '../../../providers/LocaleProvider';
 import {getSitesByIds} from '../../../services/storage/unescoSiteRepository';
 import {IconTile} from '../../../ui/IconTile';
+import {useMarks} from '../../marks/useMarks';
 import {VisitEntry} from './VisitEntry';
 
 interface SiteVisitEntryProps {
@@ -29,7 +31,8 @@ export function SiteVisitEntry({
     queryFn: () => getSitesByIds(referenceDatabase, [siteId], locale),
   });
   const site = sites?.at(0);
-  const iso2 = site?.countryIso2s.at(0);
+  const countryMarks = useMarks('country');
+  const iso2 = site && selectSiteCountry(site, countryMarks);
 
   return (
     <VisitEntry
