@@ -2,7 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {SPACING} from '../styles/tokens';
+import {MIN_TOUCH_SIZE, SPACING} from '../styles/tokens';
 import {Button} from './Button';
 import {ListSheet} from './ListSheet';
 import {SearchField} from './SearchField';
@@ -50,6 +50,6 @@ export function PickerSheet({
 }
 
 const styles = StyleSheet.create({
-  done: {paddingHorizontal: SPACING.sm},
+  done: {minWidth: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.sm},
   search: {marginHorizontal: SPACING.lg, marginBottom: SPACING.sm},
 });

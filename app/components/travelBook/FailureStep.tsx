@@ -1,7 +1,7 @@
-import {useEffect, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo} from 'react-native';
 
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import type {BookFailureCode} from '../../services/travelBook/bookFailure';
 import {Button} from '../../ui/Button';
 import {EmptyState} from '../../ui/EmptyState';
@@ -20,7 +20,7 @@ export function FailureStep({
   const {t} = useTranslation();
   const title = t(`travelBook.errors.${failureCode}.title`);
   const canRetry = failureCode !== 'tooLarge';
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
 
   return (
     <EmptyState

@@ -1,7 +1,8 @@
-import {useEffect, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useServices} from '../../providers/ServicesContext';
 import {useTheme} from '../../providers/ThemeProvider';
 import {SPACING} from '../../styles/tokens';
@@ -31,7 +32,7 @@ export function PreviewStep({
   const shareBook = useShareBook(book.path);
   const [hasViewerFailed, setHasViewerFailed] = useState(false);
   const status = t('travelBook.ready', {count: book.pageCount});
-  useEffect(() => AccessibilityInfo.announceForAccessibility(status), [status]);
+  useAnnouncement(status);
 
   return (
     <>
