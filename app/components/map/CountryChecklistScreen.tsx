@@ -12,6 +12,7 @@ import {useServices} from '../../providers/ServicesContext';
 import {getCountry} from '../../services/reference/countries';
 import {SPACING} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
+import {SNACKBAR_CLEARANCE} from '../../ui/CardList';
 import {CardSegment} from '../../ui/CardSegment';
 import {Screen} from '../../ui/Screen';
 import {ScreenHeader} from '../../ui/ScreenHeader';
@@ -26,9 +27,6 @@ import {
 import {ChecklistRow} from './ChecklistRow';
 import {ContinentChooser} from './ContinentChooser';
 import {getHiddenIso2s} from './hiddenCountries';
-
-/** Lets the last row scroll clear of a snackbar. */
-const SNACKBAR_CLEARANCE = 88;
 
 export function CountryChecklistScreen({
   navigation,

@@ -20,7 +20,7 @@ export type ChecklistItem =
       isLast: boolean;
     };
 
-export function getChecklistGroup(country: Country): ChecklistGroup {
+function getChecklistGroup(country: Country): ChecklistGroup {
   return country.continent ?? 'antarctic';
 }
 

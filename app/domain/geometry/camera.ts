@@ -1,7 +1,8 @@
 import {getBoundsCenter, type Bounds, type Point, type Size} from './bounds';
 import {WORLD_BOUNDS, WORLD_WIDTH} from './projection';
 
-// The functions marked `worklet` also run on the UI thread during gestures.
+// The functions marked `worklet` also run on the UI thread during gestures. Babel turns each into
+// a constant, so it must be declared after every function that it calls.
 
 /** The world point at the centre of the screen, and the zoom. */
 export interface Camera extends Point {
@@ -24,7 +25,7 @@ export function clamp(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 
-export function clampResolution(resolution: number, size: Size): number {
+function clampResolution(resolution: number, size: Size): number {
   'worklet';
   return clamp(resolution, MIN_RESOLUTION, WORLD_WIDTH / size.width);
 }

@@ -12,7 +12,7 @@ import {
 import {containsPoint, measureEdgeDistance} from './ring';
 
 /** A tap on water selects the nearest land or dot within this many points. */
-export const FINGER_RADIUS = 22;
+const FINGER_RADIUS = 22;
 
 export interface MapHit extends PlaceReference {
   kind: 'country' | 'region';
