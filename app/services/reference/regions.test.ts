@@ -83,7 +83,7 @@ test.each([
   ['US-WA', 'ru', 'Вашингтон'],
   ['LT-VL', 'en', 'Vilnius'],
   ['CH-GE', 'fr', 'Genève'],
-  ['CH-BE', 'de', 'Bern'],
+  ['JP-05', 'de', 'Akita'],
   ['BE-VAN', 'it', 'Anversa'],
   ['PT-30', 'pt', 'Madeira'],
   ['GY-DE', 'ru', 'Демерара-Махайка'],

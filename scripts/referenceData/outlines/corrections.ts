@@ -212,6 +212,30 @@ export const REGION_NAME_SUFFIXES: Readonly<Record<string, string>> = {
   PL: ' Voivodeship',
 };
 
+/** Types that start Natural Earth's translations ("Präfektur Akita"), which would all sort under one letter. */
+export const REGION_TYPE_WORDS: readonly string[] = [
+  'Canton',
+  'Cantone',
+  'Changwat',
+  'Gemeinde',
+  'Gmina',
+  'Gouvernement',
+  'Kanton',
+  'Komitat',
+  'Municipio',
+  'Präfektur',
+  'Préfecture',
+  'Prefektur',
+  'Prefektura',
+  'Qark',
+  'Voivodato',
+  'Województwo',
+  'Woiwodschaft',
+  'Woiwodschap',
+  'Префектура',
+  'префектура',
+];
+
 /** The countries whose English region names in CLDR are folk names, such as "Odeshchyna". */
 export const COUNTRIES_WITHOUT_CLDR_NAMES: readonly string[] = ['UA'];
 

@@ -5,6 +5,7 @@ import {
   COUNTRIES_WITHOUT_CLDR_NAMES,
   ENGLISH_REGION_NAMES,
   REGION_NAME_SUFFIXES,
+  REGION_TYPE_WORDS,
 } from './corrections';
 import type {Division} from './divisions';
 import regionTranslations from './regionTranslations.json';
@@ -16,12 +17,11 @@ export type RegionNames = Partial<Record<Locale, string>>;
 const REGION_TRANSLATIONS: Readonly<Record<string, RegionNames>> =
   regionTranslations;
 
-/**
- * A leading division type, or the preposition that Natural Earth leaves when it removes one:
- * "canton de Genève", "Kanton Bern", "d'Anvers", "da Madeira".
- */
-const TYPE_PREFIX_PATTERN =
-  /^(?:[CK]anton |(?:\p{Ll}+ )*(?:(?:d[aeiou]|de[ils]|dell[aeo]) |(?:d|dell|de l)'))(?=\p{Lu})/u;
+const TYPE_WORD_PATTERN = new RegExp(`^(?:${REGION_TYPE_WORDS.join('|')}) `);
+
+/** A preposition with any lowercase type before it: "canton de Genève", "d'Anvers", "da Madeira". */
+const PREPOSITION_PATTERN =
+  /^(?:\p{Ll}+ )*(?:(?:d[aeiou]|de[ils]|dell[aeo]) |(?:d|dell|de l)')(?=\p{Lu})/u;
 
 const subdivisionsSchema = v.object({
   subdivisions: v.object({
@@ -97,6 +97,7 @@ function getSourceName(
       ? divisions[0]
       : divisions.find(({properties}) => properties.iso_3166_2 === regionId);
   return namesake?.properties[`name_${locale}`]
-    .replace(TYPE_PREFIX_PATTERN, '')
+    .replace(TYPE_WORD_PATTERN, '')
+    .replace(PREPOSITION_PATTERN, '')
     .replace(/^\p{Ll}/u, letter => letter.toLocaleUpperCase(locale));
 }
