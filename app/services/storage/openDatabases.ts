@@ -13,6 +13,10 @@ export async function openUserDatabase(
   try {
     await database.execute('PRAGMA foreign_keys = ON');
     await migrateDatabase(database);
+    // A commit then syncs one file once. The default journal syncs three times.
+    await database.execute('PRAGMA journal_mode = WAL');
+    // nitro-sqlite's default for WAL can lose the latest commits in a power failure.
+    await database.execute('PRAGMA synchronous = FULL');
     await initializeSettings(database, deviceLocale);
     return database;
   } catch (error) {

@@ -25,7 +25,10 @@ const databases = [];
 expose({
   async openUserDatabase() {
     const pool = await poolPromise;
-    return databases.push(new pool.OpfsSAHPoolDb('/user.sqlite')) - 1;
+    const database = new pool.OpfsSAHPoolDb('/user.sqlite');
+    // The pool has no shared memory, so it supports the app's WAL mode only with an exclusive lock.
+    database.exec('PRAGMA locking_mode = EXCLUSIVE');
+    return databases.push(database) - 1;
   },
   async openReferenceDatabase() {
     const {capi, oo1, wasm} = await sqlitePromise;
