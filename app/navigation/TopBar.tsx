@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -16,7 +16,9 @@ interface TopBarProps {
 }
 
 /** The way to Search and Settings at the top of every tab. */
-export function TopBar({variant = 'muted'}: TopBarProps): ReactElement {
+export const TopBar = memo(function TopBarView({
+  variant = 'muted',
+}: TopBarProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -43,7 +45,7 @@ export function TopBar({variant = 'muted'}: TopBarProps): ReactElement {
       />
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   bar: {

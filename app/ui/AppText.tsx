@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, Text, type TextProps} from 'react-native';
 
 import {useTextStyle} from '../hooks/useTextStyle';
-import {useTheme} from '../providers/ThemeProvider';
+import {createThemedStyles} from '../styles/createThemedStyles';
 import type {ThemeColors} from '../styles/theme';
 import type {TextVariant} from '../styles/typography';
 
@@ -24,7 +24,7 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const {colors} = useTheme();
+  const colorStyles = useColorStyles();
   const textStyle = useTextStyle(variant);
   const isTitle = variant === 'display' || variant === 'title';
   return (
@@ -33,13 +33,19 @@ export function AppText({
       {...textProps}
       style={[
         textStyle,
-        {color: colors[color]},
+        colorStyles[color],
         isCentered && styles.centered,
         style,
       ]}
     />
   );
 }
+
+const useColorStyles = createThemedStyles(colors =>
+  Object.fromEntries(
+    Object.entries(colors).map(([name, color]) => [name, {color}]),
+  ),
+);
 
 const styles = StyleSheet.create({
   centered: {textAlign: 'center'},

@@ -42,6 +42,9 @@ interface CardListProps extends Omit<
 // By default the list would keep a new first item above the visible area.
 const CONTENT_POSITION = {disabled: true};
 
+/** A screenful in one layout pass. The default of 2 takes six, each over every item of a long list. */
+const FIRST_RENDER = {initialDrawBatchSize: 12};
+
 function flattenSection({key, header, rows}: CardSection): CardRow[] {
   return [
     {
@@ -87,6 +90,7 @@ export function CardList({
       getItemType={getItemType}
       renderItem={renderItem}
       maintainVisibleContentPosition={CONTENT_POSITION}
+      overrideProps={FIRST_RENDER}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
         paddingHorizontal: SPACING.lg,

@@ -1,6 +1,6 @@
-import {memo, useMemo, type ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
-import {parse, SvgAst} from 'react-native-svg';
+import {parse, SvgAst, type JsxAST} from 'react-native-svg';
 
 import {getFlagSvg} from '../services/reference/flags';
 import {createThemedStyles} from '../styles/createThemedStyles';
@@ -11,13 +11,23 @@ interface FlagProps {
   width?: number;
 }
 
+const syntaxTreesByIso2 = new Map<string, JsxAST | null>();
+
+/** Parses each flag once, since a recycled list row changes its flag on every scroll and keystroke. */
+function getSyntaxTree(iso2: string): JsxAST | null {
+  let syntaxTree = syntaxTreesByIso2.get(iso2);
+  if (syntaxTree === undefined) {
+    const svg = getFlagSvg(iso2);
+    syntaxTree = svg ? parse(svg) : null;
+    syntaxTreesByIso2.set(iso2, syntaxTree);
+  }
+  return syntaxTree;
+}
+
 /** Decorative: the country's name is always beside it. */
 export const Flag = memo(({iso2, width = 28}: FlagProps): ReactElement => {
   const styles = useStyles();
-  const syntaxTree = useMemo(() => {
-    const svg = getFlagSvg(iso2);
-    return svg ? parse(svg) : null;
-  }, [iso2]);
+  const syntaxTree = getSyntaxTree(iso2);
   const size = {width, height: Math.round((width * 2) / 3)};
   const borderRadius = width / 7;
 

@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {isRightToLeft} from '../domain/locales';
@@ -28,7 +28,7 @@ interface IconProps {
 }
 
 /** Decorative: the control around it carries the label. */
-export function Icon({
+export const Icon = memo(function IconView({
   name,
   size = 22,
   color = 'text',
@@ -46,7 +46,7 @@ export function Icon({
       style={isMirrored && styles.mirrored}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   mirrored: {transform: [{scaleX: -1}]},
