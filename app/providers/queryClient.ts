@@ -1,6 +1,9 @@
-import {QueryClient} from '@tanstack/react-query';
+import {notifyManager, QueryClient} from '@tanstack/react-query';
 
 import type {MarkKind} from '../domain/userData';
+
+// The default is `setTimeout`, which can postpone each result by a frame.
+notifyManager.setScheduler(queueMicrotask);
 
 const USER_DATA_KEY = 'userData';
 
