@@ -3,6 +3,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import {useMemo} from 'react';
 
 import type {City} from '../domain/places';
 import {useDatabases} from '../providers/DatabasesContext';
@@ -14,8 +15,9 @@ import {getCitiesByIds} from '../services/storage/cityRepository';
  */
 export function useCities(ids: readonly number[]): UseQueryResult<City[]> {
   const {referenceDatabase} = useDatabases();
+  const idsKey = useMemo(() => ids.join(), [ids]);
   return useQuery({
-    queryKey: ['cities', ids.join()],
+    queryKey: ['cities', idsKey],
     queryFn: () =>
       ids.length === 0 ? [] : getCitiesByIds(referenceDatabase, ids),
     placeholderData: keepPreviousData,

@@ -22,6 +22,7 @@ import {TripDetailScreen} from '../components/trips/TripDetailScreen';
 import {TripEditorScreen} from '../components/trips/TripEditorScreen';
 import {WishEditorScreen} from '../components/wishlist/WishEditorScreen';
 import {useOnboarding} from '../hooks/useOnboarding';
+import {ImmediatePreferences} from '../providers/ImmediatePreferences';
 import type {StackParamList} from './routes';
 import {TabNavigator} from './TabNavigator';
 
@@ -30,6 +31,14 @@ const Stack = createNativeStackNavigator<StackParamList>();
 // No screen uses a modal `presentation`: on iOS it would cover the sheets and snackbars at the root.
 const SLIDE_UP = {animation: 'slide_from_bottom'} as const;
 const FADE = {animation: 'fade', animationDuration: 150} as const;
+
+function renderSettingsLayout({
+  children,
+}: {
+  children: ReactElement;
+}): ReactElement {
+  return <ImmediatePreferences>{children}</ImmediatePreferences>;
+}
 
 export function StackNavigator(): ReactElement {
   const {isCompleted} = useOnboarding();
@@ -75,7 +84,11 @@ export function StackNavigator(): ReactElement {
             options={slideUp}
           />
           <Stack.Screen name="VisitedSites" component={VisitedSitesScreen} />
-          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen
+            name="Settings"
+            component={SettingsScreen}
+            layout={renderSettingsLayout}
+          />
           <Stack.Screen name="About" component={AboutScreen} />
           <Stack.Screen
             name="Paywall"

@@ -9,7 +9,7 @@ import {MapScreen} from '../components/map/MapScreen';
 import {StatsScreen} from '../components/stats/StatsScreen';
 import {TripsScreen} from '../components/trips/TripsScreen';
 import {WishlistScreen} from '../components/wishlist/WishlistScreen';
-import {DeferredPreferences} from '../providers/DeferredPreferences';
+import {DeferredMarks} from '../providers/DeferredMarks';
 import type {TabParamList} from './routes';
 import {TabBar} from './TabBar';
 
@@ -19,17 +19,25 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
   return <TabBar {...props} />;
 }
 
+function renderScreenLayout({
+  children,
+}: {
+  children: ReactElement;
+}): ReactElement {
+  return <DeferredMarks>{children}</DeferredMarks>;
+}
+
 export function TabNavigator(): ReactElement {
   return (
-    // Settings covers the tabs while the theme or language changes.
-    <DeferredPreferences>
-      <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
-        <Tab.Screen name="Map" component={MapScreen} />
-        <Tab.Screen name="Cities" component={CitiesScreen} />
-        <Tab.Screen name="Trips" component={TripsScreen} />
-        <Tab.Screen name="Stats" component={StatsScreen} />
-        <Tab.Screen name="Wishlist" component={WishlistScreen} />
-      </Tab.Navigator>
-    </DeferredPreferences>
+    <Tab.Navigator
+      tabBar={renderTabBar}
+      screenLayout={renderScreenLayout}
+      screenOptions={{headerShown: false}}>
+      <Tab.Screen name="Map" component={MapScreen} />
+      <Tab.Screen name="Cities" component={CitiesScreen} />
+      <Tab.Screen name="Trips" component={TripsScreen} />
+      <Tab.Screen name="Stats" component={StatsScreen} />
+      <Tab.Screen name="Wishlist" component={WishlistScreen} />
+    </Tab.Navigator>
   );
 }

@@ -6,7 +6,7 @@ import {createI18n} from '../i18n/createI18n';
 import {createFormatters, type Formatters} from '../i18n/formatters';
 import {useRequiredContext} from './useRequiredContext';
 
-export const LocaleContext = createContext<{
+const LocaleContext = createContext<{
   locale: Locale;
   formatters: Formatters;
 } | null>(null);

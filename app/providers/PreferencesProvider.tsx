@@ -1,24 +1,23 @@
-import type {ReactElement, ReactNode} from 'react';
+import {useDeferredValue, type ReactElement, type ReactNode} from 'react';
 
-import {useDynamicTheme} from '../hooks/useDynamicTheme';
-import {useSettings} from '../hooks/useSettings';
-import {resolveTheme} from '../styles/resolveTheme';
+import {useSetting} from '../hooks/useSettings';
 import {LocaleProvider} from './LocaleProvider';
 import {ThemeProvider} from './ThemeProvider';
+import {useStoredTheme} from './useStoredTheme';
 
 interface PreferencesProviderProps {
   children: ReactNode;
 }
 
-/** Applies the stored theme and language. */
+/** Applies the stored theme and language. A change re-renders every mounted screen, so it is a background render. */
 export function PreferencesProvider({
   children,
 }: PreferencesProviderProps): ReactElement {
-  const {themeId, isPro, locale} = useSettings();
-  const dynamicTheme = useDynamicTheme();
+  const theme = useDeferredValue(useStoredTheme());
+  const locale = useDeferredValue(useSetting('locale'));
 
   return (
-    <ThemeProvider theme={resolveTheme(themeId, isPro, dynamicTheme)}>
+    <ThemeProvider theme={theme}>
       <LocaleProvider locale={locale}>{children}</LocaleProvider>
     </ThemeProvider>
   );

@@ -7,6 +7,7 @@ import {ErrorBoundary} from '../components/startup/ErrorBoundary';
 import type {Services} from '../services/platform/Services';
 import {ConfirmationProvider} from './ConfirmationProvider';
 import {DatabaseProvider} from './DatabaseProvider';
+import {MarksProvider} from './MarksProvider';
 import {PreferencesProvider} from './PreferencesProvider';
 import {createQueryClient} from './queryClient';
 import {ServicesContext} from './ServicesContext';
@@ -34,11 +35,13 @@ export function RootProviders({
             <DatabaseProvider>
               <PreferencesProvider>
                 <ErrorBoundary>
-                  <SnackbarProvider>
-                    <ConfirmationProvider>
-                      <SheetProvider>{children}</SheetProvider>
-                    </ConfirmationProvider>
-                  </SnackbarProvider>
+                  <MarksProvider>
+                    <SnackbarProvider>
+                      <ConfirmationProvider>
+                        <SheetProvider>{children}</SheetProvider>
+                      </ConfirmationProvider>
+                    </SnackbarProvider>
+                  </MarksProvider>
                 </ErrorBoundary>
               </PreferencesProvider>
             </DatabaseProvider>

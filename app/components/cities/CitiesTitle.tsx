@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -22,9 +22,10 @@ export function CitiesTitle({
   onToggleAll,
 }: CitiesTitleProps): ReactElement {
   const {t} = useTranslation();
-  const {visitedCount, countryCount, wantCount} = countMarkedCities(
-    cities,
-    useMarks('city'),
+  const cityMarks = useMarks('city');
+  const {visitedCount, countryCount, wantCount} = useMemo(
+    () => countMarkedCities(cities, cityMarks),
+    [cities, cityMarks],
   );
   const summary = t('cities.summary', {
     count: visitedCount,

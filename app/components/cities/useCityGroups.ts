@@ -20,8 +20,12 @@ export function useCityGroups(cities: readonly City[]): CityGroup[] {
   const locale = useLocale();
   const {compareText} = useFormatters();
   const countryMarks = useMarks('country');
+  const cityMarks = useMarks('city');
   const visitedCityIso2s = useRetainedKeys(
-    getVisitedCities(cities, useMarks('city')).map(city => city.countryIso2),
+    useMemo(
+      () => getVisitedCities(cities, cityMarks).map(city => city.countryIso2),
+      [cities, cityMarks],
+    ),
   );
   const sortedGroups = useMemo(
     () =>

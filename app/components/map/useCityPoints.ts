@@ -19,7 +19,8 @@ export function useCityPoints(
   hiddenIso2s: ReadonlySet<string>,
 ): CityPoints {
   const marks = useMarks('city');
-  const {data: cities} = useCities([...marks.keys()].map(Number));
+  const ids = useMemo(() => Array.from(marks.keys(), Number), [marks]);
+  const {data: cities} = useCities(ids);
 
   return useMemo(() => {
     const visited: Point[] = [];

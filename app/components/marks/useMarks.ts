@@ -8,7 +8,9 @@ import type {MarkMap} from '../../domain/marks';
 import {computeWorldProgress, type WorldProgress} from '../../domain/progress';
 import type {MarkKind, PlaceMark} from '../../domain/userData';
 import {useDatabases} from '../../providers/DatabasesContext';
+import {MarksContext} from '../../providers/MarksContext';
 import {QUERY_KEYS} from '../../providers/queryClient';
+import {useRequiredContext} from '../../providers/useRequiredContext';
 import {getCountries} from '../../services/reference/countries';
 import {getMarks} from '../../services/storage/markRepository';
 import type {SqlDatabase} from '../../services/storage/sqlDatabase';
@@ -24,10 +26,8 @@ export function createMarksQuery(
   };
 }
 
-/** Start-up loads the marks, so this never suspends. */
 export function useMarks(kind: MarkKind): MarkMap {
-  return useSuspenseQuery(createMarksQuery(useDatabases().userDatabase, kind))
-    .data;
+  return useRequiredContext(MarksContext)[kind];
 }
 
 /** Re-renders the caller only when this place's mark changes. */

@@ -8,6 +8,7 @@ import {useMarks} from '../marks/useMarks';
 
 /** Loads the marked cities, and those cleared since the screen gained focus. */
 export function useListedCities(): UseQueryResult<City[]> {
-  const refIds = useRetainedKeys([...useMarks('city').keys()]);
+  const marks = useMarks('city');
+  const refIds = useRetainedKeys(useMemo(() => [...marks.keys()], [marks]));
   return useCities(useMemo(() => Array.from(refIds, Number), [refIds]));
 }
