@@ -12,7 +12,7 @@ export function getMapShape({page}: AppSession, id: string): Locator {
 }
 
 /** The map's drawing takes no touches, so a tap aims at a position and not at an element. */
-function getCenter(locator: Locator): Promise<Point> {
+export function getCenter(locator: Locator): Promise<Point> {
   return locator.evaluate(element => {
     const {x, y, width, height} = element.getBoundingClientRect();
     return {x: x + width / 2, y: y + height / 2};
