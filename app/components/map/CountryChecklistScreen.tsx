@@ -110,6 +110,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    rowGap: SPACING.xs,
     columnGap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.sm,

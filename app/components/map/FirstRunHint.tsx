@@ -68,6 +68,7 @@ const useStyles = createThemedStyles(colors => ({
   texts: {flex: 1},
   action: {
     minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: SPACING.sm,
     flexDirection: 'row',
     alignItems: 'center',
     borderTopWidth: 1,
