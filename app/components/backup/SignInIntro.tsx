@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
+import {useIsTextLarge} from '../../hooks/useIsTextLarge';
 import {createThemedStyles} from '../../styles/createThemedStyles';
 import {RADIUS, SHADOWS, SPACING} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
@@ -26,14 +27,18 @@ export function SignInIntro({
 }: SignInIntroProps): ReactElement {
   const styles = useStyles();
   const countryMarks = useMarks('country');
+  // With large text, the map would push the field and its error out of view.
+  const isMapShown = !useIsTextLarge();
   return (
     <View style={styles.container}>
-      <Card style={styles.mapCard}>
-        <StaticMap frame={WORLD_FRAME} countryStatuses={countryMarks} />
-        <View style={styles.badge}>
-          <Icon name={icon} size={24} color="accentText" />
-        </View>
-      </Card>
+      {isMapShown && (
+        <Card style={styles.mapCard}>
+          <StaticMap frame={WORLD_FRAME} countryStatuses={countryMarks} />
+          <View style={styles.badge}>
+            <Icon name={icon} size={24} color="accentText" />
+          </View>
+        </Card>
+      )}
       <AppText role="heading" variant="title">
         {heading}
       </AppText>
