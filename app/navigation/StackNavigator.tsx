@@ -32,7 +32,8 @@ const Stack = createNativeStackNavigator<StackParamList>();
 const SLIDE_UP = {animation: 'slide_from_bottom'} as const;
 const FADE = {animation: 'fade', animationDuration: 150} as const;
 
-function renderSettingsLayout({
+/** The layout of the screens that change the theme or language. */
+function renderPreferencesLayout({
   children,
 }: {
   children: ReactElement;
@@ -87,7 +88,7 @@ export function StackNavigator(): ReactElement {
           <Stack.Screen
             name="Settings"
             component={SettingsScreen}
-            layout={renderSettingsLayout}
+            layout={renderPreferencesLayout}
           />
           <Stack.Screen name="About" component={AboutScreen} />
           <Stack.Screen
@@ -101,7 +102,11 @@ export function StackNavigator(): ReactElement {
           <Stack.Screen name="Import" component={ImportScreen} />
         </>
       ) : (
-        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        <Stack.Screen
+          name="Onboarding"
+          component={OnboardingScreen}
+          layout={renderPreferencesLayout}
+        />
       )}
     </Stack.Navigator>
   );

@@ -1,10 +1,11 @@
-import {useState, type ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {useOnboarding} from '../../hooks/useOnboarding';
 import {useSaveOperation} from '../../hooks/useSaveOperation';
 import {useSetting} from '../../hooks/useSettings';
+import {useServices} from '../../providers/ServicesContext';
 import {ThemeProvider, useTheme} from '../../providers/ThemeProvider';
 import type {Theme} from '../../styles/theme';
 import {SPACING} from '../../styles/tokens';
@@ -22,6 +23,7 @@ import {WelcomeOverlay} from './WelcomeOverlay';
 
 export function OnboardingScreen(): ReactElement {
   const {t} = useTranslation();
+  const {device} = useServices();
   const storedTheme = useTheme();
   const isPro = useSetting('isPro');
   const changeSettings = useChangeSettings();
@@ -31,6 +33,14 @@ export function OnboardingScreen(): ReactElement {
   const [isLanguageSheetOpen, setIsLanguageSheetOpen] = useState(false);
   const shownTheme = previewTheme ?? storedTheme;
 
+  // The screen can unmount during a preview, which must not stay on the system bars.
+  useEffect(() => {
+    if (previewTheme) {
+      const {colors, isDark} = storedTheme;
+      return () => device.setSystemColors(colors.background, isDark);
+    }
+  }, [device, previewTheme, storedTheme]);
+
   async function selectTheme(theme: Theme): Promise<void> {
     if (theme.isPro && !isPro) {
       setPreviewTheme(theme);
@@ -38,12 +48,6 @@ export function OnboardingScreen(): ReactElement {
       await changeSettings({themeId: theme.id});
       setPreviewTheme(null);
     }
-  }
-
-  function handleStartPress(): void {
-    // Ending the preview first returns the system bars to the stored theme.
-    setPreviewTheme(null);
-    runSave(completeOnboarding);
   }
 
   return (
@@ -68,7 +72,7 @@ export function OnboardingScreen(): ReactElement {
           <ScreenFooter>
             <Button
               label={t('onboarding.getStarted')}
-              onPress={handleStartPress}
+              onPress={() => runSave(completeOnboarding)}
             />
           </ScreenFooter>
         </Screen>
