@@ -2,6 +2,7 @@ import Database from 'better-sqlite3';
 import {rmSync} from 'node:fs';
 import path from 'node:path';
 import {LOCALES} from '../../app/domain/locales';
+import {encodeBookFonts} from './bookFonts';
 import {readCities} from './cities';
 import {writeCityTables} from './cityTables';
 import {
@@ -45,6 +46,7 @@ export function buildBaseData(
     path.join(outputDirectory, 'flags.json'),
     createFlags(countryIso2s),
   );
+  writeJson(path.join(outputDirectory, 'bookFonts.json'), encodeBookFonts());
   for (const locale of LOCALES) {
     writeJson(
       path.join(outputDirectory, 'countryNames', `${locale}.json`),

@@ -1,11 +1,13 @@
 import {createHash} from 'node:crypto';
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
+import {BOOK_FONT_FILES} from './bookFonts';
 import {listFiles, PROJECT_DIRECTORY} from './files';
 
-/** The lock file pins the source packages. The rest is the code that the build runs. */
+/** The lock file pins the source packages. The rest is the fonts and the code that the build runs. */
 const INPUT_FILES = [
   'package-lock.json',
+  ...Object.values(BOOK_FONT_FILES),
   'app/domain/cityIndex.ts',
   'app/domain/geometry/bounds.ts',
   'app/domain/geometry/outline.ts',

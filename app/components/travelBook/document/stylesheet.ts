@@ -16,7 +16,7 @@ function createFontFaces(): string {
   const base64ByWeight: Record<
     string,
     string
-  > = require('../../../../assets/fonts/embeddedFonts.json');
+  > = require('../../../../assets/generated/bookFonts.json');
   return Object.entries(base64ByWeight)
     .map(
       ([weight, base64]) =>
