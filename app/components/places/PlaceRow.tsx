@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 
 import {isVisited} from '../../domain/marks';
+import {useIsTextLarge} from '../../hooks/useIsTextLarge';
 import {mixColors} from '../../styles/colorMath';
 import {createThemedStyles} from '../../styles/createThemedStyles';
 import {SPACING} from '../../styles/tokens';
@@ -16,9 +17,6 @@ import {StatusPill} from '../marks/StatusPill';
 import {useMark} from '../marks/useMarks';
 import {formatMatchName} from './describeCity';
 import type {PlaceActions} from './usePlaceActions';
-
-/** Below this window width, in points at 100% text, the pill goes under the name. */
-const MIN_INLINE_WIDTH = 290;
 
 /** Below this window width, the text takes the room of the flag. */
 const MIN_FLAG_WIDTH = 350;
@@ -51,13 +49,13 @@ export function PlaceRow({
 }: PlaceRowProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {width, fontScale} = useWindowDimensions();
+  const {width} = useWindowDimensions();
   const mark = useMark(target.kind, target.refId);
   const status = mark?.status ?? null;
   const name = formatMatchName(target.name, alternateName);
   const year = isVisited(status) ? mark?.firstVisitedYear : null;
   const details = [subtitle, year].filter(Boolean).join(' · ');
-  const isStacked = width / fontScale < MIN_INLINE_WIDTH;
+  const isStacked = useIsTextLarge();
 
   return (
     <View style={[styles.row, isSelected && styles.selected]}>
