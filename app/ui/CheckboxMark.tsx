@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {useTheme} from '../providers/ThemeProvider';
 import {mixColors} from '../styles/colorMath';
+import {FIXED_COLORS} from '../styles/tokens';
 
 interface CheckboxMarkProps {
   isChecked: boolean;
@@ -29,5 +30,10 @@ export function CheckboxMark({isChecked}: CheckboxMarkProps): ReactElement {
 
 const styles = StyleSheet.create({
   container: {pointerEvents: 'none'},
-  checkbox: {width: 22, height: 22, borderRadius: 6},
+  checkbox: {
+    width: 22,
+    height: 22,
+    borderRadius: 6,
+    backgroundColor: FIXED_COLORS.transparent,
+  },
 });

@@ -1,6 +1,6 @@
 import {readFileSync} from 'node:fs';
 
-import {act, screen} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {strToU8, unzipSync, zipSync} from 'fflate';
 
 import {VERSION_1_ARCHIVE_PATH} from '../../../dev/fixtures/version1/userData';
@@ -32,7 +32,7 @@ test('Export everything shares a ZIP archive', async () => {
 
   await user.press(screen.getByText('Export everything'));
 
-  await screen.findByText('Exporting');
+  await waitFor(() => expect(services.shareSheet.sharedFiles).toHaveLength(1));
   await waitUntilDialogCloses();
   const [{mimeType, content}] = services.shareSheet.sharedFiles;
   expect(mimeType).toBe('application/zip');
