@@ -3,7 +3,7 @@ import * as v from 'valibot';
 export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MINUTES = 10;
 export const MAX_CODE_ATTEMPT_COUNT = 5;
-export const MAX_EMAIL_LENGTH = 254;
+const MAX_EMAIL_LENGTH = 254;
 
 /** Upper bound on the body of one `PUT /backup` request. */
 export const MAX_PART_BYTE_COUNT = 1024 * 1024;
@@ -29,7 +29,7 @@ export const emailSchema = v.pipe(
   v.regex(/@.+\./, 'Invalid email: the domain has no dot'),
 );
 
-export const codeSchema = v.pipe(
+const codeSchema = v.pipe(
   v.string(),
   v.trim(),
   v.length(CODE_LENGTH),
@@ -50,9 +50,6 @@ export const verifyRequestSchema = v.object({
 });
 
 export const verifyResponseSchema = v.object({token: v.string()});
-
-/** The body of a 202: the offset at which the next part starts. */
-export const uploadProgressSchema = v.object({receivedByteCount: v.number()});
 
 /** The body of a 200 to `PUT /backup`. */
 export const backupMetadataSchema = v.object({

@@ -22,6 +22,9 @@ export type Locale = (typeof LOCALES)[number];
 
 export const DEFAULT_LOCALE: Locale = 'en';
 
+/** An invisible character that makes the text after it run right to left. */
+export const RIGHT_TO_LEFT_MARK = '\u200f';
+
 export function isLocale(value: string): value is Locale {
   return LOCALES.some(locale => locale === value);
 }

@@ -14,7 +14,7 @@ import type {
 
 export const MAX_TRIP_NAME_LENGTH = 80;
 export const MAX_TRIP_NOTE_LENGTH = 10_000;
-export const MAX_TRIP_YEAR = 2100;
+const MAX_TRIP_YEAR = 2100;
 export const FREE_PHOTO_LIMIT = 10;
 
 /** A trip's places, each list in the order that the user added them. */

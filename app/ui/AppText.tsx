@@ -1,7 +1,9 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, Text, type TextProps} from 'react-native';
 
+import {isRightToLeft, RIGHT_TO_LEFT_MARK} from '../domain/locales';
 import {useTextStyle} from '../hooks/useTextStyle';
+import {useLocale} from '../providers/LocaleProvider';
 import {createThemedStyles} from '../styles/createThemedStyles';
 import type {ThemeColors} from '../styles/theme';
 import type {TextVariant} from '../styles/typography';
@@ -22,10 +24,14 @@ export function AppText({
   color = 'text',
   isCentered,
   style,
+  children,
   ...textProps
 }: AppTextProps): ReactElement {
   const colorStyles = useColorStyles();
   const textStyle = useTextStyle(variant);
+  // A caption often starts with a Latin place name, which would set the direction of its whole line.
+  const needsDirectionMark =
+    isRightToLeft(useLocale()) && variant === 'caption';
   const isTitle = variant === 'display' || variant === 'title';
   return (
     <Text
@@ -36,8 +42,10 @@ export function AppText({
         colorStyles[color],
         isCentered && styles.centered,
         style,
-      ]}
-    />
+      ]}>
+      {needsDirectionMark && RIGHT_TO_LEFT_MARK}
+      {children}
+    </Text>
   );
 }
 

@@ -1,14 +1,11 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
-import {isRightToLeft} from '../../domain/locales';
+import {isRightToLeft, RIGHT_TO_LEFT_MARK} from '../../domain/locales';
 import {WORLD_COUNTRY_COUNT} from '../../domain/progress';
 import {useFormatters, useLocale} from '../../providers/LocaleProvider';
 import {TEXT_VARIANTS} from '../../styles/typography';
 import {AppText} from '../../ui/AppText';
-
-/** The figure has no letter from which the text could take its direction. */
-const RIGHT_TO_LEFT_MARK = '\u200F';
 
 interface ProgressFigureProps {
   visitedCount: number;

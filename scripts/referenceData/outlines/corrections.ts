@@ -68,6 +68,8 @@ export const REGION_BY_FEATURE: Readonly<Record<string, string>> = {
   'HRV-1604': 'HR-11',
   'IRN-5490': 'IR-32',
   'LAO-3283': 'LA-VT',
+  // Coded as Govisümber, but drawn at Baganuur, a district of Ulaanbaatar.
+  'MNG-3330': 'MN-1',
   'MOZ-5854': 'MZ-MPM',
   'PER-587': 'PE-LMA',
   'RUS-2364': 'RU-MOS',
@@ -253,7 +255,6 @@ export const REGION_TYPE_CORRECTIONS: Readonly<Record<string, RegionType>> = {
   'KR-50': 'municipality',
   'MN-035': 'province',
   'MN-037': 'province',
-  'MN-064': 'province',
 };
 
 /**
