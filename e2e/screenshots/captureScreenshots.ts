@@ -99,7 +99,7 @@ async function captureFeature(
   const imagePaths: string[] = [];
 
   for (const scenario of scenarios) {
-    if (`${feature}/${scenario.name}`.includes(filter)) {
+    if (`${feature}/${scenario.name}`.startsWith(filter)) {
       const imagePath = path.join(featureDirectory, `${scenario.name}.png`);
       await captureScenario(scenario, imagePath)
         .then(() => imagePaths.push(imagePath))
@@ -114,7 +114,7 @@ async function captureFeature(
   return imagePaths.length;
 }
 
-/** `filter` is a substring of `<feature>/<scenario name>`. */
+/** `filter` is a prefix of `<feature>/<scenario name>`. */
 async function captureScreenshots(filter: string = ''): Promise<void> {
   mkdirSync(OUTPUT_DIRECTORY, {recursive: true});
   let imageCount = 0;
