@@ -24,3 +24,6 @@ export const FIXED_COLORS = {
   photoBackground: '#000000',
   onPhoto: '#FFFFFF',
 } as const;
+
+/** How far a list renders beyond its viewport, in points. It is FlashList's default on phones, and half that on the web. */
+export const LIST_DRAW_DISTANCE = 250;

@@ -7,7 +7,7 @@ import {
 import {useMemo, type ReactElement, type Ref} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {SPACING} from '../styles/tokens';
+import {LIST_DRAW_DISTANCE, SPACING} from '../styles/tokens';
 import {CardSegment} from './CardSegment';
 
 /** The bottom padding that lets the last row scroll clear of a snackbar. */
@@ -90,6 +90,7 @@ export function CardList({
       getItemType={getItemType}
       renderItem={renderItem}
       maintainVisibleContentPosition={CONTENT_POSITION}
+      drawDistance={LIST_DRAW_DISTANCE}
       overrideProps={FIRST_RENDER}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{

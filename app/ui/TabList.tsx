@@ -7,7 +7,7 @@ import {
 import {type ReactElement, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 
-import {SPACING} from '../styles/tokens';
+import {LIST_DRAW_DISTANCE, SPACING} from '../styles/tokens';
 import {ADD_BUTTON_CLEARANCE} from './FloatingAddButton';
 
 /** A tab's list: it clears the add button, and scrolls to the top on a second tap of the tab. */
@@ -19,6 +19,7 @@ export function TabList<Item>(listProps: FlashListProps<Item>): ReactElement {
       ref={listRef}
       // By default the list would keep a new first item above the visible area.
       maintainVisibleContentPosition={{disabled: true}}
+      drawDistance={LIST_DRAW_DISTANCE}
       contentContainerStyle={styles.content}
       {...listProps}
     />
