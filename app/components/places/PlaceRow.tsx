@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 
@@ -49,6 +49,15 @@ export function PlaceRow({
 }: PlaceRowProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
+  // Each keystroke of a search re-renders every row, and these stay the same.
+  const labels = useMemo(
+    () => ({
+      separator: t('common.listSeparator'),
+      cycleHint: t('cities.cycleHint'),
+      chooseStatus: t('marks.chooseStatus'),
+    }),
+    [t],
+  );
   const {width} = useWindowDimensions();
   const mark = useMark(target.kind, target.refId);
   const status = mark?.status ?? null;
@@ -62,12 +71,12 @@ export function PlaceRow({
       <Touchable
         aria-label={[name, details, t(`status.${status ?? 'none'}`)]
           .filter(Boolean)
-          .join(t('common.listSeparator'))}
+          .join(labels.separator)}
         aria-selected={isSelected}
-        accessibilityHint={t('cities.cycleHint')}
+        accessibilityHint={labels.cycleHint}
         onPress={() => actions.cycleStatus(target)}
         longPressAction={{
-          label: t('marks.chooseStatus'),
+          label: labels.chooseStatus,
           onLongPress: () => actions.openChooser(target, location),
         }}
         style={[styles.button, !detailLabel && styles.buttonAtEdge]}>
