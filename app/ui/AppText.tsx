@@ -43,8 +43,14 @@ export function AppText({
         isCentered && styles.centered,
         style,
       ]}>
-      {needsDirectionMark && RIGHT_TO_LEFT_MARK}
-      {children}
+      {needsDirectionMark ? (
+        <>
+          {RIGHT_TO_LEFT_MARK}
+          {children}
+        </>
+      ) : (
+        children
+      )}
     </Text>
   );
 }
