@@ -115,6 +115,8 @@ const styles = StyleSheet.create({
     top: 0,
     start: 0,
     end: 0,
+    // Clips the slide, so a snackbar never passes over a sheet's buttons and takes their tap.
+    overflow: 'hidden',
     pointerEvents: 'box-none',
   },
 });
