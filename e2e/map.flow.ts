@@ -13,7 +13,7 @@ async function tapBeenOnFrance(app: AppSession) {
   await app.tap(app.page.getByRole('button', {name: 'Been', exact: true}));
 }
 
-test('France marked Been on the map counts as 1 / 195, also after a restart', async () => {
+test('acceptance check 2: France marked Been on the map counts as 1 / 195, also after a restart', async () => {
   const app = await openApp(IN_FRANCE);
 
   await tapBeenOnFrance(app);
@@ -24,7 +24,7 @@ test('France marked Been on the map counts as 1 / 195, also after a restart', as
   expect(await getMapShape(app, 'FR').getAttribute('fill')).toBe(BEEN_COLOR);
 });
 
-test('Been again clears France and the count returns to 0', async () => {
+test('acceptance check 3: Been again clears France and the count returns to 0', async () => {
   const app = await openApp({...IN_FRANCE, data: {countries: {FR: 'been'}}});
 
   await tapBeenOnFrance(app);

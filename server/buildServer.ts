@@ -11,7 +11,7 @@ const REQUEST_TIMEOUT_MS = 60_000;
 const SOCKET_IDLE_TIMEOUT_MS = 120_000;
 
 export interface ServerOptions extends AuthOptions, BackupOptions {
-  /** IP addresses or CIDR ranges whose `X-Forwarded-For` header is believed. */
+  /** IP addresses or CIDR ranges whose `X-Forwarded-For` header is trusted. */
   trustedProxies: string[];
   isLoggingEnabled: boolean;
 }
@@ -34,7 +34,7 @@ export function buildServer(options: ServerOptions): FastifyInstance {
   });
   server.addHook('onSend', async (_request, reply) => {
     reply.header('cache-control', 'no-store');
-    // During shutdown, a kept-alive connection would delay the exit.
+    // During shutdown, a keep-alive connection would delay the exit.
     if (!server.server.listening) {
       reply.header('connection', 'close');
     }

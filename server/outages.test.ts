@@ -131,7 +131,7 @@ describe('SMTP outage', () => {
     expect((await account.uploadWhole(ARCHIVE)).status).toBe(200);
   });
 
-  test("failed requests do not use up the address's rate limit", async () => {
+  test("failed requests do not consume the address's rate limit", async () => {
     const email = createEmail();
     for (let index = 0; index < 5; index++) {
       await account.requestCode(email);

@@ -15,7 +15,7 @@ interface TopBarProps {
   variant?: 'muted' | 'floating';
 }
 
-/** The way to Search and Settings at the top of every tab. */
+/** The Search and Settings buttons at the top of every tab. */
 export const TopBar = memo(function TopBarView({
   variant = 'muted',
 }: TopBarProps): ReactElement {

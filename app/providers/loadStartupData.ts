@@ -7,7 +7,7 @@ import {createOnboardingQuery} from '../hooks/useOnboarding';
 import {createSettingsQuery} from '../hooks/useSettings';
 import {removeBackupTemporaryFiles} from '../services/backup/temporaryFiles';
 import type {Services} from '../services/platform/Services';
-import {startPhotoSweep} from '../services/photos/photoFiles';
+import {startPhotoCleanup} from '../services/photos/photoFiles';
 import {
   createReferenceDatabase,
   openUserDatabase,
@@ -37,7 +37,7 @@ export async function loadStartupData(
     await userDatabase.close();
     throw error;
   }
-  startPhotoSweep(services.fileSystem, userDatabase);
+  startPhotoCleanup(services.fileSystem, userDatabase);
   // A failed cleanup runs again at the next start-up.
   await removeBackupTemporaryFiles(services.fileSystem).catch(() => undefined);
   await removeBookFiles(services.fileSystem);

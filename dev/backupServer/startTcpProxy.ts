@@ -10,7 +10,7 @@ export interface TcpProxy {
   stop(): void;
 }
 
-/** Forwards a loopback port to `targetUrl`, so that a test can cut off a service it does not own. */
+/** Forwards a loopback port to `targetUrl`, so that a test can disconnect a service it does not own. */
 export async function startTcpProxy(
   targetUrl: string,
   defaultPort?: number,

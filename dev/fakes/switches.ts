@@ -1,6 +1,6 @@
 import type {BillingError} from '../../app/services/platform/Billing';
 
-/** The fakes read these values on every call, so a change takes effect at once. */
+/** The fakes read these values on every call, so a change takes effect immediately. */
 export interface Switches {
   /** The network status reports no connection, and billing answers `offline`. */
   isOffline: boolean;

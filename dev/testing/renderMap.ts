@@ -32,7 +32,7 @@ export async function layOutMap(): Promise<void> {
   await act(() => new Promise(resolve => setTimeout(resolve)));
 }
 
-/** Returns the first path that draws `id`, a country's code or a region's id, in the sharp layer. */
+/** Returns the first path that draws `id`, a country's code or a region's id, in the detail layer. */
 export function queryMapShape(id: string): ReactTestInstance | undefined {
   const options = {includeHiddenElements: true};
   return within(
@@ -51,12 +51,12 @@ export async function renderMap(
   });
   await layOutMap();
   const viewport = {...getOpeningCamera(regionCode, MAP_SIZE), ...MAP_SIZE};
-  const locate = (coordinates: Coordinates): Point =>
+  const getScreenPoint = (coordinates: Coordinates): Point =>
     toScreenPoint(projectCoordinates(coordinates), viewport);
   const pressMap = (testId: string, coordinates: Coordinates): Promise<void> =>
     act(async () =>
       fireGestureHandler(getByGestureTestId(testId), [
-        {state: State.ACTIVE, ...locate(coordinates)},
+        {state: State.ACTIVE, ...getScreenPoint(coordinates)},
       ]),
     );
 
@@ -66,7 +66,7 @@ export async function renderMap(
     longPressMap: coordinates => pressMap('map-long-press', coordinates),
     pinchMap: (coordinates, scale) =>
       act(async () => {
-        const {x: focalX, y: focalY} = locate(coordinates);
+        const {x: focalX, y: focalY} = getScreenPoint(coordinates);
         fireGestureHandler(getByGestureTestId('map-pinch'), [
           {state: State.ACTIVE, scale: 1, focalX, focalY},
           {state: State.ACTIVE, scale, focalX, focalY},

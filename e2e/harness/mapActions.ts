@@ -3,7 +3,7 @@ import type {Locator} from 'playwright-core';
 import type {AppSession} from './openApp';
 import type {Point} from './touch';
 
-/** Returns the first path that draws `id`, a country's code or a region's id, in the sharp layer. */
+/** Returns the first path that draws `id`, a country's code or a region's id, in the detail layer. */
 export function getMapShape({page}: AppSession, id: string): Locator {
   return page
     .getByTestId('map-detail-layer')

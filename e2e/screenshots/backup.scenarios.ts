@@ -101,7 +101,7 @@ export const scenarios: Scenario[] = [
     options: PRO_USER,
     async prepare(app) {
       await openCodeScreen(app);
-      // Signing in elsewhere spends the code.
+      // Signing in elsewhere consumes the code.
       await createSignedInDevice(app.backupServer);
       await enterMailedCode(app);
       await getByKey(app, 'backup.failure.codeExpired').waitFor();

@@ -48,7 +48,7 @@ function getOverrides(): OpenAppOptions {
   };
 }
 
-/** Captures until two images in a row are equal. A spinner never settles, so the count is limited. */
+/** Captures until two images in a row are equal. A spinner never stops moving, so the count is limited. */
 async function captureStableImage(
   page: Page,
   imagePath: string,

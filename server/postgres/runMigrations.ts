@@ -5,7 +5,7 @@ import {Client} from 'pg';
 
 import {CONNECTION_TIMEOUT_MS} from './database';
 
-/** Applies pending migrations. Instances that start together take turns. */
+/** Applies pending migrations. An advisory lock serializes concurrent instances. */
 export async function runMigrations(databaseUrl: string): Promise<void> {
   const client = new Client({
     connectionString: databaseUrl,

@@ -95,14 +95,14 @@ test('a wrong code shows an error and empties the field', async () => {
   expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('');
 });
 
-test('a new code cannot be requested at once', async () => {
+test('a new code cannot be requested immediately', async () => {
   await openCodeScreen();
 
   expect(screen.getByText(/^Send a new code in \d+ s$/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: /^Send a new/})).toBeNull();
 });
 
-test('an expired code can be replaced at once', async () => {
+test('an expired code can be replaced immediately', async () => {
   const {user, server} = await openCodeScreen();
   await server.advanceTime(601);
   enterCode(server.getLatestCode(TEST_EMAIL));

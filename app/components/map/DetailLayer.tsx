@@ -24,7 +24,7 @@ interface DetailLayerProps {
   selectedId: string | undefined;
 }
 
-/** The sharp drawing of what is on screen, with dots, labels and the selection. */
+/** The detailed drawing of what is on screen, with dots, labels and the selection. */
 export function DetailLayer({
   viewport,
   content,
@@ -46,7 +46,7 @@ export function DetailLayer({
     return {visited, want, centers: [...visited.centers, ...want.centers]};
   }, [cityPoints, viewport]);
   const isWorldView = selectDetailLevel(viewport.resolution) === 'world';
-  // The dots of unmarked territories would litter the oceans of the whole world.
+  // The dots of unmarked territories would clutter the oceans at world zoom.
   const dots = scene.dots.filter(
     ({id}) =>
       !hiddenIso2s.has(id) &&

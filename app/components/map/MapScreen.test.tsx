@@ -40,7 +40,7 @@ function countCityDots() {
 }
 
 describe('marking', () => {
-  test('tapping France and choosing Been makes the header read 1 / 195 · 0.5%', async () => {
+  test('acceptance check 2: tapping France and choosing Been makes the header read 1 / 195 · 0.5%', async () => {
     const {user, tapMap} = await renderMap('FR');
 
     await tapMap(FRANCE);
@@ -50,7 +50,7 @@ describe('marking', () => {
     expect(getFill('FR')).toBe(BEEN_COLOR);
   });
 
-  test('choosing Been again clears France and the count returns to 0', async () => {
+  test('acceptance check 3: choosing Been again clears France and the count returns to 0', async () => {
     const {user, tapMap} = await renderMap('FR', {
       data: {countries: {FR: 'been'}},
     });
@@ -229,7 +229,7 @@ describe('controls', () => {
     ).toBeOnTheScreen();
   });
 
-  test('the hint of an empty map gives way to the filter chips after the first mark', async () => {
+  test('the filter chips replace the hint of an empty map after the first mark', async () => {
     const {user, tapMap} = await renderMap('FR');
     const hint = screen.getByText('Tap a country to mark it');
 

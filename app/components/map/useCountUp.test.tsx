@@ -22,7 +22,7 @@ test('the count approaches a distant target in steps', () => {
   expect(result.current).toBe(10);
 });
 
-test('with Reduce Motion the count is its target at once', () => {
+test('with Reduce Motion the count is its target immediately', () => {
   const {result, rerender} = renderCount({isMotionReduced: true});
 
   rerender(50);

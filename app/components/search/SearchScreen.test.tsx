@@ -116,7 +116,7 @@ test.each([
   expect(within(row).getByTestId('highlight')).toHaveTextContent(highlight);
 });
 
-test('tells the Plymouths apart by region and country', async () => {
+test('distinguishes the Plymouths by region and country', async () => {
   await renderSearch();
 
   await searchFor('plymouth');

@@ -3,7 +3,7 @@ import {screen} from '@testing-library/react-native';
 import {renderSettings} from '../../../dev/testing/renderSettings';
 import {getSettings} from '../../services/storage/settingsRepository';
 
-test('a free theme applies at once, system bars included', async () => {
+test('a free theme applies immediately, system bars included', async () => {
   const {user, services} = await renderSettings();
 
   await user.press(screen.getByRole('radio', {name: 'Paper map'}));

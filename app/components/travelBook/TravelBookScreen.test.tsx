@@ -19,15 +19,15 @@ const WATERMARK = 'Made with Farflung';
 
 async function openBook(options = {}) {
   const app = await renderSettings({data: {trips: [ALPS, ANDES]}, ...options});
-  const press = async (name, role = 'button') =>
+  const pressControl = async (name, role = 'button') =>
     app.user.press(await screen.findByRole(role, {name}));
-  await press(/Export PDF/);
-  return {...app, press};
+  await pressControl(/Export PDF/);
+  return {...app, pressControl};
 }
 
 /** Returns the request that the PDF generator received. */
-async function createBook({press, services}) {
-  await press('Create PDF');
+async function createBook({pressControl, services}) {
+  await pressControl('Create PDF');
   await screen.findByText(/Your book is ready/);
   return services.pdfGenerator.requests.at(-1);
 }
@@ -61,7 +61,7 @@ test('the previewed PDF is the one that is shared', async () => {
   const app = await openBook();
   await createBook(app);
 
-  await app.press('Share or print');
+  await app.pressControl('Share or print');
 
   expect(app.services.shareSheet.sharedFiles).toMatchObject([
     {
@@ -98,8 +98,8 @@ test('buying Pro from the preview makes the book again without the watermark', a
   const app = await openBook();
   await createBook(app);
 
-  await app.press('Remove the watermark');
-  await app.press('Unlock Pro · $9.99');
+  await app.pressControl('Remove the watermark');
+  await app.pressControl('Unlock Pro · $9.99');
 
   const {requests} = app.services.pdfGenerator;
   await waitFor(() => expect(requests).toHaveLength(2));
@@ -110,7 +110,7 @@ test('buying Pro from the preview makes the book again without the watermark', a
 
 test('a year can be chosen', async () => {
   const app = await openBook();
-  await app.press('A year', 'radio');
+  await app.pressControl('A year', 'radio');
   await app.user.press(screen.getByText('2023'));
 
   expect((await createBook(app)).fileName).toBe('Farflung-2023');
@@ -118,9 +118,9 @@ test('a year can be chosen', async () => {
 
 test('a trip can be chosen', async () => {
   const app = await openBook();
-  await app.press('A trip', 'radio');
-  await app.press(/Alps/);
-  await app.press(/Andes/, 'radio');
+  await app.pressControl('A trip', 'radio');
+  await app.pressControl(/Alps/);
+  await app.pressControl(/Andes/, 'radio');
 
   expect((await createBook(app)).html).toContain('<title>Andes</title>');
 });
@@ -135,23 +135,23 @@ test('more than 100 trips are refused with the limit', async () => {
 });
 
 test('Cancel returns to the options before the conversion ends', async () => {
-  const {press, services} = await openBook();
+  const {pressControl, services} = await openBook();
   pauseConversion(services);
-  await press('Create PDF');
+  await pressControl('Create PDF');
   await screen.findByText('Binding the pages');
 
-  await press('Cancel');
+  await pressControl('Cancel');
 
   expect(await screen.findByText('Create PDF')).toBeVisible();
 });
 
 test('an export that follows a cancelled conversion keeps its file', async () => {
-  const {press, services} = await openBook();
+  const {pressControl, services} = await openBook();
   const resumeConversion = pauseConversion(services);
-  await press('Create PDF');
+  await pressControl('Create PDF');
   await screen.findByText('Binding the pages');
-  await press('Cancel');
-  await press('Create PDF');
+  await pressControl('Cancel');
+  await pressControl('Create PDF');
 
   resumeConversion();
 
@@ -164,22 +164,22 @@ test.each([
   ['isDiskFull', 'Your phone is out of space'],
   ['isPdfGenerationFailing', 'The book took too long'],
 ])('%s shows "%s"', async (switchName, expectedTitle) => {
-  const {press} = await openBook({switches: {[switchName]: true}});
+  const {pressControl} = await openBook({switches: {[switchName]: true}});
 
-  await press('Create PDF');
+  await pressControl('Create PDF');
 
   expect(await screen.findByText(expectedTitle)).toBeVisible();
 });
 
 test('Retry makes the book after a generator failure', async () => {
-  const {press, services} = await openBook();
+  const {pressControl, services} = await openBook();
   jest
     .spyOn(services.pdfGenerator, 'generatePdf')
     .mockRejectedValueOnce(new Error('Layout failed'));
-  await press('Create PDF');
+  await pressControl('Create PDF');
   await screen.findByText("The book couldn't be made");
 
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(await screen.findByText(/Your book is ready/)).toBeVisible();
 });
@@ -209,7 +209,7 @@ test('leaving the preview removes a PDF that was not shared', async () => {
   await createBook(app);
   const {path} = app.services.PdfViewer.mountedProps;
 
-  await app.press('Edit');
+  await app.pressControl('Edit');
 
   await waitFor(async () =>
     expect(await app.services.fileSystem.exists(path)).toBe(false),
@@ -220,7 +220,7 @@ test('the next start-up removes a shared PDF', async () => {
   const app = await openBook();
   await createBook(app);
   const {path} = app.services.PdfViewer.mountedProps;
-  await app.press('Share or print');
+  await app.pressControl('Share or print');
 
   await app.restart();
 

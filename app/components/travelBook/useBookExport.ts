@@ -24,7 +24,7 @@ export type ExportState =
 interface BookExport {
   state: ExportState;
   startExport: () => void;
-  /** Cancels a running export, and returns to `idle` at once. */
+  /** Cancels a running export, and returns to `idle` immediately. */
   resetExport: () => void;
 }
 

@@ -198,12 +198,12 @@ function fitText(
       [[name], splitInTwo(name)].map(lines => ({lines, fontSize})),
     )
     .find(({lines, fontSize}) => {
-      // Only the smallest size may fill the box: a larger one needs room around it.
-      const roomFactor = (fontSize / minFontSize) ** 2;
+      // Only the smallest size may fill the box: a larger one needs padding.
+      const paddingFactor = (fontSize / minFontSize) ** 2;
       return (
-        estimateWidth(lines, fontSize) * roomFactor <=
+        estimateWidth(lines, fontSize) * paddingFactor <=
           labelBox.width / resolution &&
-        lines.length * fontSize * roomFactor * 0.85 <=
+        lines.length * fontSize * paddingFactor * 0.85 <=
           labelBox.height / resolution
       );
     });

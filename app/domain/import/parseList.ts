@@ -25,7 +25,7 @@ function splitLine(line: string): string[] {
  */
 export function parseList(text: string): ImportSource {
   const lines = text.split('\n');
-  // Counted before the slower tokenizing, so that oversized input is refused at once.
+  // Counted before the slower tokenizing, so that oversized input is rejected early.
   assertRowCount(lines.filter(line => line.trim() !== '').length);
   assertNameCount(text);
 

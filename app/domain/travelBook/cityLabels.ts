@@ -35,14 +35,14 @@ function getLabelBounds({x, y, width}: CityLabel): Bounds {
   return [x, y, x + width, y + CITY_LABEL_HEIGHT];
 }
 
-/** Returns a label for each of `cities` that has room beside its dot, clear of other labels and dots. */
+/** Returns a label for each of `cities` that fits beside its dot, clear of other labels and dots. */
 export function layOutCityLabels(
   cities: readonly LabelledCity[],
   viewport: Viewport,
 ): CityLabel[] {
   const dots = cities.map(city => getDotPosition(city, viewport));
   const occupiedBounds = dots.map(dot => createBounds(dot, DOT_RADIUS));
-  const hasRoom = (label: CityLabel): boolean => {
+  const canPlaceLabel = (label: CityLabel): boolean => {
     const bounds = getLabelBounds(label);
     return (
       isOnScreen(label, viewport) &&
@@ -63,7 +63,7 @@ export function layOutCityLabels(
       {x: x - width / 2, y: y + OFFSET},
     ]
       .map(position => ({...position, name, width}))
-      .find(hasRoom);
+      .find(canPlaceLabel);
     if (label) {
       labels.push(label);
       occupiedBounds.push(getLabelBounds(label));

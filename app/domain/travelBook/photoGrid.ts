@@ -18,7 +18,7 @@ export interface PhotoGrid<Photo> {
   height: number;
 }
 
-function sum(values: readonly number[]): number {
+function getSum(values: readonly number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
@@ -28,7 +28,9 @@ function getAspectRatio({width, height}: Size): number {
 
 /** Returns the height at which the uncropped photos of `row` fill `width`. */
 function getRowHeight(row: readonly Size[], width: number): number {
-  return (width - PHOTO_GAP * (row.length - 1)) / sum(row.map(getAspectRatio));
+  return (
+    (width - PHOTO_GAP * (row.length - 1)) / getSum(row.map(getAspectRatio))
+  );
 }
 
 /** Returns every split of `photos` into consecutive rows of up to three. */
@@ -50,7 +52,7 @@ function listRowSplits<Photo>(photos: readonly Photo[]): Photo[][][] {
 function getFillScale(rows: readonly Size[][], box: Size): number {
   return (
     (box.height - PHOTO_GAP * (rows.length - 1)) /
-    sum(rows.map(row => getRowHeight(row, box.width)))
+    getSum(rows.map(row => getRowHeight(row, box.width)))
   );
 }
 

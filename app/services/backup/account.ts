@@ -25,7 +25,7 @@ export async function signIn(
 ): Promise<void> {
   const token = await verifyCode(context.httpClient, email, code);
   await context.keychain.setSession({email, token});
-  // The code is spent, so a failure from here on must not fail the sign-in.
+  // The code is consumed, so a failure from here on must not fail the sign-in.
   await clearStaleBackupTime(context).catch(() => undefined);
 }
 

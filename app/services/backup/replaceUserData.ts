@@ -15,7 +15,7 @@ import type {BackupContext} from './BackupContext';
  *
  * The photos move in under new names, so no current file is touched before the
  * one transaction that swaps the rows. A kill on either side of its commit
- * leaves only unreferenced files, which the next start-up sweep removes.
+ * leaves only unreferenced files, which the next start-up cleanup removes.
  */
 export async function replaceUserData(
   {database, device, fileSystem}: BackupContext,

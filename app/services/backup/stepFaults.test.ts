@@ -12,7 +12,7 @@ import {
 } from '../../../dev/testing/backupDevice';
 import {ICELAND_DATA, JAPAN_DATA} from '../../../dev/testing/backupSamples';
 import {FAULT_MODES, injectStepFault} from '../../../dev/testing/stepFaults';
-import {openPhotoDirectory, startPhotoSweep} from '../photos/photoFiles';
+import {openPhotoDirectory, startPhotoCleanup} from '../photos/photoFiles';
 import {getSettings} from '../storage/settingsRepository';
 import {backUpToCloud} from './backUpToCloud';
 import {restoreFromCloud} from './restoreArchive';
@@ -29,7 +29,7 @@ async function createSecondDevice(firstDevice, userData) {
 
 async function runStartupCleanup({database, fileSystem}) {
   await removeBackupTemporaryFiles(fileSystem);
-  startPhotoSweep(fileSystem, database);
+  startPhotoCleanup(fileSystem, database);
   await openPhotoDirectory(fileSystem);
 }
 

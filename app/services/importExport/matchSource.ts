@@ -13,7 +13,7 @@ import type {ImportControl} from './ImportContext';
 import {getIndexBuilders} from './nameIndexes';
 import {reportProgress} from './reportProgress';
 
-/** The entries that are matched between two chances for the screen to render. */
+/** The number of entries matched between two yields to the event loop. */
 const BATCH_SIZE = 100;
 
 /** Matches every place in `source` against the reference data. */

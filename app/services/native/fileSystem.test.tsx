@@ -38,7 +38,7 @@ test('removePath accepts a missing path', async () => {
   ).resolves.toBeUndefined();
 });
 
-test('listDirectory tells files from directories', async () => {
+test('listDirectory distinguishes files from directories', async () => {
   await fileSystem.createDirectory(`${fileSystem.documentDirectory}/photos`);
 
   expect(await fileSystem.listDirectory(fileSystem.documentDirectory)).toEqual([

@@ -12,7 +12,7 @@ import {type HtmlSource, writeHtmlLoader} from './htmlLoader';
  */
 const MAX_ANDROID_HTML_LENGTH = 5_000_000;
 
-/** Android creates its `PDF_*` output file first, and leaves it behind after a failure. */
+/** Android creates its `PDF_*` output file first, and does not remove it after a failure. */
 async function removePartialOutput(): Promise<void> {
   const {cacheDirectory} = fileSystem;
   for (const {name} of await fileSystem.listDirectory(cacheDirectory)) {

@@ -10,7 +10,7 @@ import {
 import {
   openPhotoDirectory,
   removePhotoFiles,
-  startPhotoSweep,
+  startPhotoCleanup,
 } from './photoFiles';
 
 let fileSystem;
@@ -30,7 +30,7 @@ async function listPhotoFiles() {
   return readdirSync(await openPhotoDirectory(fileSystem));
 }
 
-test('the sweep removes only the files that no row references', async () => {
+test('the cleanup removes only the files that no row references', async () => {
   await writePhotoFile('saved.jpg');
   await writePhotoFile('orphan.jpg');
   await saveTestTrip(
@@ -38,18 +38,18 @@ test('the sweep removes only the files that no row references', async () => {
     createTripDraft({photos: [createStoredPhoto('saved')]}),
   );
 
-  startPhotoSweep(fileSystem, database);
+  startPhotoCleanup(fileSystem, database);
 
   expect(await listPhotoFiles()).toEqual(['saved.jpg']);
 });
 
-test('a photo written during a slow sweep is kept', async () => {
+test('a photo written during a slow cleanup is kept', async () => {
   await writePhotoFile('orphan.jpg');
   const listDirectory = async path => {
     await new Promise(setImmediate);
     return fileSystem.listDirectory(path);
   };
-  startPhotoSweep({...fileSystem, listDirectory}, database);
+  startPhotoCleanup({...fileSystem, listDirectory}, database);
 
   await writePhotoFile('unsaved.jpg');
   await new Promise(setImmediate);
@@ -57,11 +57,11 @@ test('a photo written during a slow sweep is kept', async () => {
   expect(await listPhotoFiles()).toEqual(['unsaved.jpg']);
 });
 
-test('the sweep removes nothing when the database cannot be read', async () => {
+test('the cleanup removes nothing when the database cannot be read', async () => {
   await writePhotoFile('saved.jpg');
   await database.execute('DROP TABLE trip_photo');
 
-  startPhotoSweep(fileSystem, database);
+  startPhotoCleanup(fileSystem, database);
 
   expect(await listPhotoFiles()).toEqual(['saved.jpg']);
 });

@@ -4,7 +4,7 @@ import {findUnreferencedPhotoUris} from '../storage/tripRepository';
 
 export const PHOTO_DIRECTORY_NAME = 'photos';
 
-let activeSweep: Promise<unknown> = Promise.resolve();
+let activeCleanup: Promise<unknown> = Promise.resolve();
 
 /** Returns the absolute path of the photo whose stored path is `localUri`. */
 export function getPhotoPath(fileSystem: FileSystem, localUri: string): string {
@@ -16,19 +16,19 @@ function getPhotoDirectory(fileSystem: FileSystem): string {
 }
 
 /**
- * Creates the photo directory and returns its path, after the start-up sweep has
- * ended. Call it before writing there: the sweep removes a file that has no row yet.
+ * Creates the photo directory and returns its path, after the start-up cleanup has
+ * ended. Call it before writing there: the cleanup removes a file that has no row yet.
  */
 export async function openPhotoDirectory(
   fileSystem: FileSystem,
 ): Promise<string> {
-  await activeSweep;
+  await activeCleanup;
   const photoDirectory = getPhotoDirectory(fileSystem);
   await fileSystem.createDirectory(photoDirectory);
   return photoDirectory;
 }
 
-/** Never rejects: the next start-up sweep removes a file whose removal fails. */
+/** Never rejects: the next start-up cleanup removes a file whose removal fails. */
 export async function removePhotoFiles(
   fileSystem: FileSystem,
   localUris: readonly string[],
@@ -63,13 +63,13 @@ async function listPhotoUris(fileSystem: FileSystem): Promise<string[]> {
 
 /**
  * Starts removing the photo files that a crash left without a row. Call it once,
- * before any screen mounts. A failed sweep runs again at the next start-up.
+ * before any screen mounts. A failed cleanup runs again at the next start-up.
  */
-export function startPhotoSweep(
+export function startPhotoCleanup(
   fileSystem: FileSystem,
   executor: SqlExecutor,
 ): void {
-  activeSweep = listPhotoUris(fileSystem)
+  activeCleanup = listPhotoUris(fileSystem)
     .then(localUris =>
       removeUnreferencedPhotos(fileSystem, executor, localUris),
     )

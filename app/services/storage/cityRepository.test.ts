@@ -81,7 +81,7 @@ describe('searchCities', () => {
     expect((await searchNames('münche'))[0]).toBe('Munich');
   });
 
-  test('tells cities of the same name apart by region and country', async () => {
+  test('distinguishes cities of the same name by region and country', async () => {
     const cities = (await searchMatches('plymouth')).map(({city}) => city);
 
     expect(cities.slice(0, 2)).toMatchObject([

@@ -18,7 +18,7 @@ export interface SqlDatabase extends SqlExecutor {
   close(): Promise<void>;
 }
 
-/** Runs calls on `connection` one at a time, so no statement lands inside another caller's transaction. */
+/** Runs calls on `connection` one at a time, so no statement runs inside another caller's transaction. */
 export function createSqlDatabase(connection: SqlConnection): SqlDatabase {
   let queueTail: Promise<unknown> = Promise.resolve();
 

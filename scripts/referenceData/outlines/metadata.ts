@@ -61,7 +61,7 @@ export function describeCountry(
   const [mainArea] = areas;
   const frame = MAIN_POLYGON_ONLY_COUNTRIES.includes(iso2)
     ? getRingBounds(exteriors[0])
-    : growFrame(
+    : extendFrame(
         exteriors
           .filter(
             (_, index) => areas[index] >= mainArea * MIN_FRAME_AREA_FRACTION,
@@ -86,16 +86,18 @@ export function describeCountry(
 }
 
 /** Extends the first of `boundsList` by the others that are near it, until none is. */
-function growFrame([frame, ...others]: Bounds[]): Bounds {
+function extendFrame([frame, ...others]: Bounds[]): Bounds {
   const maxGap = Math.max(
     getLongestSide(frame) * MAX_FRAME_GAP_FRACTION,
     UNITS_PER_DEGREE,
   );
   const searchBounds = expandBounds(frame, maxGap);
-  const near = others.filter(bounds => intersectsBounds(bounds, searchBounds));
-  if (near.length === 0) {
+  const nearBounds = others.filter(bounds =>
+    intersectsBounds(bounds, searchBounds),
+  );
+  if (nearBounds.length === 0) {
     return frame;
   }
-  const distant = others.filter(bounds => !near.includes(bounds));
-  return growFrame([mergeBounds([frame, ...near]), ...distant]);
+  const distantBounds = others.filter(bounds => !nearBounds.includes(bounds));
+  return extendFrame([mergeBounds([frame, ...nearBounds]), ...distantBounds]);
 }

@@ -70,12 +70,12 @@ function isClosedArc(arc: Position[]): boolean {
   return arc[0][0] === last[0] && arc[0][1] === last[1];
 }
 
-/** Gives the two heaviest inner vertices of `arc` an infinite weight, which its end points already have. */
+/** Gives the two highest-weight inner vertices of `arc` an infinite weight, which its end points already have. */
 function pinLargestTriangle(arc: Position[]): void {
-  const heaviest = [...arc]
+  const highestWeightVertices = [...arc]
     .sort((first, second) => second[2] - first[2] || 0)
     .slice(0, MIN_CLOSED_RING_LENGTH);
-  for (const position of heaviest) {
+  for (const position of highestWeightVertices) {
     position[2] = Infinity;
   }
 }

@@ -198,7 +198,7 @@ test('saving removes the file of a removed photo', async () => {
   expect(await listPhotoFiles(app)).toHaveLength(1);
 });
 
-test('a file that a crash left behind is removed at the next start', async () => {
+test('a file orphaned by a crash is removed at the next start', async () => {
   const app = await renderEditor(1);
   const {fileSystem} = app.services;
   const savedFiles = await listPhotoFiles(app);

@@ -65,7 +65,7 @@ export function usePhotoPicker(
     () => () => {
       activeBatchRef.current?.abort();
       if (storedUris.size > 0) {
-        // If this fails, the next start-up sweep removes the files.
+        // If this fails, the next start-up cleanup removes the files.
         removeUnreferencedPhotos(services.fileSystem, userDatabase, [
           ...storedUris,
         ]).catch(() => undefined);

@@ -8,7 +8,7 @@ interface MapCoverProps {
   places: TripPlaces;
 }
 
-/** Draws the countries at once, and the cities when they have loaded. */
+/** Draws the countries immediately, and the cities when they have loaded. */
 export function MapCover({places}: MapCoverProps): ReactElement {
   const {data: cities, isPlaceholderData} = useCities(places.cityIds);
   // In a recycled card, the placeholder data is another trip's.
