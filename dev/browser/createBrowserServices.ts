@@ -35,6 +35,7 @@ export interface BrowserServices extends Services {
 function loadSwitches(): Switches {
   const switches = createSwitches({
     languageTags: [...navigator.languages],
+    regionCode: new Intl.Locale(navigator.language).maximize().region ?? 'US',
     ...JSON.parse(localStorage.getItem(SWITCHES_KEY) ?? '{}'),
   });
   return new Proxy(switches, {
