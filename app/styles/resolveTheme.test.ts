@@ -1,4 +1,4 @@
-import {GREEN_WALLPAPER_PALETTE} from '../../dev/fakes/fakeWallpaperPalette';
+import {BLUE_WALLPAPER_PALETTE} from '../../dev/fakes/fakeWallpaperPalette';
 import {createDynamicTheme, resolveTheme} from './resolveTheme';
 import {THEMES} from './themes';
 
@@ -23,13 +23,17 @@ test.each([false, true])(
   },
 );
 
-test('createDynamicTheme takes its accent from the wallpaper', () => {
-  const wallpaperPalette = {
-    ...GREEN_WALLPAPER_PALETTE,
-    light: {...GREEN_WALLPAPER_PALETTE.light, primary: '#415F91'},
-  };
+test.each([
+  [false, '#415F91'],
+  [true, '#AAC7FF'],
+])(
+  'createDynamicTheme takes its accent from the wallpaper when isDark is %s',
+  (isDark, expectedAccent) => {
+    const theme = createDynamicTheme({
+      isDark,
+      wallpaperPalette: BLUE_WALLPAPER_PALETTE,
+    });
 
-  expect(
-    createDynamicTheme({isDark: false, wallpaperPalette}).colors.accent,
-  ).toBe('#415F91');
-});
+    expect(theme.colors.accent).toBe(expectedAccent);
+  },
+);

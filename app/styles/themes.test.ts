@@ -1,4 +1,4 @@
-import {GREEN_WALLPAPER_PALETTE} from '../../dev/fakes/fakeWallpaperPalette';
+import {BLUE_WALLPAPER_PALETTE} from '../../dev/fakes/fakeWallpaperPalette';
 import {getMapPalette} from '../components/map/mapPalette';
 import {MARK_STATUSES} from '../domain/userData';
 import {getContrastRatio, mixColors} from './colorMath';
@@ -35,11 +35,11 @@ const THEME_VARIANTS = Object.entries({
   'dynamic, dark': createDynamicTheme({isDark: true, wallpaperPalette: null}),
   'dynamic, light wallpaper': createDynamicTheme({
     isDark: false,
-    wallpaperPalette: GREEN_WALLPAPER_PALETTE,
+    wallpaperPalette: BLUE_WALLPAPER_PALETTE,
   }),
   'dynamic, dark wallpaper': createDynamicTheme({
     isDark: true,
-    wallpaperPalette: GREEN_WALLPAPER_PALETTE,
+    wallpaperPalette: BLUE_WALLPAPER_PALETTE,
   }),
 });
 

@@ -4,35 +4,36 @@ import type {
 } from '../../app/services/platform/WallpaperPalette';
 import type {Switches} from './switches';
 
-export const GREEN_WALLPAPER_PALETTE: MaterialPalette = {
+/** Differs from the green seed, so that a test can tell the wallpaper from the fallback. */
+export const BLUE_WALLPAPER_PALETTE: MaterialPalette = {
   light: {
-    primary: '#4C662B',
+    primary: '#415F91',
     onPrimary: '#FFFFFF',
-    primaryContainer: '#CDEDA3',
-    secondaryContainer: '#DCE7C8',
-    tertiary: '#386663',
-    background: '#F9FAEF',
+    primaryContainer: '#D6E3FF',
+    secondaryContainer: '#DAE2F9',
+    tertiary: '#705575',
+    background: '#F9F9FF',
     surfaceContainerLowest: '#FFFFFF',
-    surfaceContainer: '#EEEFE3',
-    surfaceContainerHigh: '#E8E9DE',
-    onSurface: '#1A1C16',
-    onSurfaceVariant: '#44483D',
-    outlineVariant: '#C5C8BA',
+    surfaceContainer: '#EDEDF4',
+    surfaceContainerHigh: '#E7E8EE',
+    onSurface: '#191C20',
+    onSurfaceVariant: '#44474E',
+    outlineVariant: '#C4C6D0',
     error: '#BA1A1A',
   },
   dark: {
-    primary: '#B1D18A',
-    onPrimary: '#1F3701',
-    primaryContainer: '#354E16',
-    secondaryContainer: '#404A33',
-    tertiary: '#A0D0CB',
-    background: '#12140E',
-    surfaceContainerLowest: '#0C0F09',
-    surfaceContainer: '#1E201A',
-    surfaceContainerHigh: '#282B24',
-    onSurface: '#E2E3D8',
-    onSurfaceVariant: '#C5C8BA',
-    outlineVariant: '#44483D',
+    primary: '#AAC7FF',
+    onPrimary: '#0A305F',
+    primaryContainer: '#284777',
+    secondaryContainer: '#3E4759',
+    tertiary: '#DDBCE0',
+    background: '#111318',
+    surfaceContainerLowest: '#0C0E13',
+    surfaceContainer: '#1D2024',
+    surfaceContainerHigh: '#282A2F',
+    onSurface: '#E2E2E9',
+    onSurfaceVariant: '#C4C6D0',
+    outlineVariant: '#44474E',
     error: '#FFB4AB',
   },
 };
@@ -42,6 +43,6 @@ export function createFakeWallpaperPalette(
 ): WallpaperPalette {
   return {
     getPalette: () =>
-      switches.hasWallpaperPalette ? GREEN_WALLPAPER_PALETTE : null,
+      switches.hasWallpaperPalette ? BLUE_WALLPAPER_PALETTE : null,
   };
 }
