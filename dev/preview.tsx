@@ -16,9 +16,10 @@ declare global {
 async function startPreview(): Promise<void> {
   const [services] = await Promise.all([launchServices(), loadFonts()]);
   window.preview = {services};
-  applyFontScale(
-    Number(new URLSearchParams(location.search).get('fontScale') ?? 1),
-  );
+  const fontScale = new URLSearchParams(location.search).get('fontScale');
+  if (fontScale) {
+    applyFontScale(Number(fontScale));
+  }
   document.dir = services.device.isRightToLeft() ? 'rtl' : 'ltr';
 
   // react-native-web resolves start and end styles from the nearest `dir` prop.

@@ -1,4 +1,5 @@
-import {Dimensions} from 'react-native';
+import type {ForwardRefRenderFunction} from 'react';
+import {Dimensions, Text, TextInput, type TextProps} from 'react-native';
 
 const FONT_FAMILIES = [
   'Manrope-Medium',
@@ -20,16 +21,30 @@ export async function loadFonts(): Promise<void> {
   );
 }
 
-/**
- * Approximates the system text size under Chromium's mobile emulation. Icons keep
- * their size. react-native-web drops `maxFontSizeMultiplier`, so no text is capped.
- */
+/** react-native-web drops `maxFontSizeMultiplier`, so this wraps its `forwardRef` component to apply it. */
+function capFontScale(component: unknown, fontScale: number): void {
+  const forwardRef = component as {
+    render: ForwardRefRenderFunction<unknown, TextProps>;
+  };
+  const {render} = forwardRef;
+  forwardRef.render = (props, ref) => {
+    const {maxFontSizeMultiplier, style} = props;
+    const cap: object | undefined = maxFontSizeMultiplier
+      ? {textSizeAdjust: `${Math.min(fontScale, maxFontSizeMultiplier) * 100}%`}
+      : undefined;
+    return render({...props, style: [style, cap]}, ref);
+  };
+}
+
+/** Approximates the system text size under Chromium's mobile emulation. Icons keep their size. */
 export function applyFontScale(fontScale: number): void {
   const style = document.createElement('style');
   style.textContent = `
     body {text-size-adjust: ${fontScale * 100}%}
     svg, [style*="MaterialDesignIcons"] {text-size-adjust: 100%}`;
   document.head.append(style);
+  capFontScale(Text, fontScale);
+  capFontScale(TextInput, fontScale);
   Dimensions.get('window').fontScale = fontScale;
   Dimensions.addEventListener('change', ({window}) => {
     window.fontScale = fontScale;

@@ -67,11 +67,11 @@ function createLaunchQuery(options: OpenAppOptions): URLSearchParams {
     theme,
     locale,
     isPro,
-    fontScale = 1,
+    fontScale,
   } = options;
   const settings = {themeId: theme, locale, isPro, ...options.settings};
   return new URLSearchParams({
-    fontScale: String(fontScale),
+    ...(fontScale && {fontScale: String(fontScale)}),
     launch: JSON.stringify({profile, data, isOnboarded, switches, settings}),
   });
 }
