@@ -7,10 +7,10 @@ import {useMemo} from 'react';
 
 import type {City} from '../domain/places';
 import {useDatabases} from '../providers/DatabasesContext';
-import {getCitiesByIds} from '../services/storage/cityRepository';
+import {getCachedCities} from '../services/storage/cityCache';
 
 /**
- * Returns the cities of `ids`, most populous first, without the ids that this build does not know.
+ * Returns the cities of `ids`, in that order, without the ids that this build does not know.
  * After `ids` changes, the previous cities stay until the new ones load.
  */
 export function useCities(ids: readonly number[]): UseQueryResult<City[]> {
@@ -18,8 +18,7 @@ export function useCities(ids: readonly number[]): UseQueryResult<City[]> {
   const idsKey = useMemo(() => ids.join(), [ids]);
   return useQuery({
     queryKey: ['cities', idsKey],
-    queryFn: () =>
-      ids.length === 0 ? [] : getCitiesByIds(referenceDatabase, ids),
+    queryFn: () => getCachedCities(referenceDatabase, ids),
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
