@@ -1,6 +1,6 @@
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {View, type StyleProp, type ViewStyle} from 'react-native';
 
 import type {MarkStatus} from '../../domain/userData';
 import {mixColors} from '../../styles/colorMath';
@@ -14,16 +14,18 @@ const TINT_OPACITY = 0.17;
 
 interface StatusPillProps {
   status: MarkStatus | null;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** Shows a status, or invites a mark. The row around it handles the press. */
 export const StatusPill = memo(function StatusPillView({
   status,
+  style,
 }: StatusPillProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   return (
-    <View style={[styles.pill, styles[status ?? 'none']]}>
+    <View style={[styles.pill, styles[status ?? 'none'], style]}>
       <Icon
         name={status ? STATUS_ICONS[status] : 'plus'}
         size={14}

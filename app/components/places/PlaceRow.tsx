@@ -83,21 +83,20 @@ export function PlaceRow({
         {query !== undefined && width >= MIN_FLAG_WIDTH && (
           <Flag iso2={target.countryIso2} />
         )}
-        <View style={isStacked ? styles.stacked : styles.inline}>
-          <View style={!isStacked && styles.texts}>
-            <AppText variant="bodyStrong">
-              {query ? <HighlightedText text={name} query={query} /> : name}
+        <View style={styles.texts}>
+          <AppText variant="bodyStrong">
+            {query ? <HighlightedText text={name} query={query} /> : name}
+          </AppText>
+          {details !== '' && (
+            <AppText variant="caption" color="textMuted">
+              {details}
             </AppText>
-            {details !== '' && (
-              <AppText variant="caption" color="textMuted">
-                {details}
-              </AppText>
-            )}
-          </View>
-          <View style={isStacked ? styles.stackedPill : styles.inlinePill}>
-            <StatusPill status={status} />
-          </View>
+          )}
+          {isStacked && (
+            <StatusPill status={status} style={styles.stackedPill} />
+          )}
         </View>
+        {!isStacked && <StatusPill status={status} style={styles.inlinePill} />}
       </Touchable>
       {detailLabel && (
         <IconButton
@@ -127,16 +126,13 @@ const useStyles = createThemedStyles(colors => ({
     paddingVertical: SPACING.sm,
   },
   buttonAtEdge: {paddingEnd: SPACING.md},
-  inline: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-  },
-  stacked: {flex: 1, gap: SPACING.sm},
   texts: {flex: 1},
   // One width for every status, so cycling does not rewrap the name.
-  inlinePill: {minWidth: 80, alignItems: 'flex-end'},
-  stackedPill: {alignItems: 'flex-start'},
+  inlinePill: {
+    minWidth: 80,
+    justifyContent: 'center',
+    marginStart: -SPACING.sm,
+  },
+  stackedPill: {alignSelf: 'flex-start', marginTop: SPACING.sm},
   chevron: {height: 'auto'},
 }));
