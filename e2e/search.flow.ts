@@ -46,6 +46,19 @@ test('acceptance check 9: "Par" is highlighted and "par" is first in recent sear
   ).toBe('par');
 });
 
+test('scrolling to the end shows the last of 50 cities', async () => {
+  const app = await openApp();
+  const {page} = app;
+  await searchFor(app, 'sant');
+  const rows = page.getByLabel(/, Not marked$/);
+
+  await page.mouse.move(200, 500);
+  await page.mouse.wheel(0, 5000);
+
+  await rows.nth(49).waitFor();
+  expect(await rows.count()).toBe(50);
+});
+
 test("a city's chevron scrolls its country to that city", async () => {
   const app = await openApp({width: 320, height: 568});
   const {page, tap} = app;

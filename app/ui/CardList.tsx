@@ -45,7 +45,8 @@ const CONTENT_POSITION = {disabled: true};
 /** A screenful in one layout pass. The default of 2 takes six, each over every item of a long list. */
 const FIRST_RENDER = {initialDrawBatchSize: 12};
 
-function flattenSection({key, header, rows}: CardSection): CardRow[] {
+/** Returns the section's header or gap, and then each row inside its segment of the card. */
+export function flattenSection({key, header, rows}: CardSection): CardRow[] {
   return [
     {
       key,

@@ -1,23 +1,14 @@
-import {useEffect, useRef, useState, type ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, Keyboard} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {AccessibilityInfo} from 'react-native';
 
 import {ActionRow} from '../../ui/ActionRow';
-import {
-  CardList,
-  SNACKBAR_CLEARANCE,
-  type CardListRef,
-  type CardRow,
-  type CardSection,
-} from '../../ui/CardList';
+import type {CardRow, CardSection} from '../../ui/CardList';
 import {EmptyState} from '../../ui/EmptyState';
 import {SectionHeader} from '../../ui/SectionHeader';
+import {ResultScrollView} from './ResultScrollView';
 
 const PREVIEW_ROW_COUNT = 4;
-
-/** One row beyond the viewport, in points: each keystroke re-renders every mounted row. */
-const DRAW_DISTANCE = 60;
 
 /** Longer than the interval between keystrokes, so a screen reader announces only the final count. */
 const ANNOUNCEMENT_DELAY_MS = 1000;
@@ -41,13 +32,10 @@ export function ResultList({
   header,
 }: ResultListProps): ReactElement {
   const {t} = useTranslation();
-  const {bottom} = useSafeAreaInsets();
-  const listRef = useRef<CardListRef>(null);
   const [expandedKeys, setExpandedKeys] = useState<readonly string[]>([]);
   const resultCount = groups.reduce((sum, {rows}) => sum + rows.length, 0);
 
   useEffect(() => {
-    listRef.current?.scrollToOffset({offset: 0, animated: false});
     if (query.trim() === '') {
       return;
     }
@@ -95,17 +83,14 @@ export function ResultList({
     );
   }
   return (
-    <CardList
-      ref={listRef}
+    <ResultScrollView
+      query={query}
       sections={groups
         .filter(({rows}) => rows.length > 0)
         .map((group, index, {length}) =>
           createSection(group, index === length - 1),
         )}
-      bottomPadding={bottom + SNACKBAR_CLEARANCE}
-      drawDistance={DRAW_DISTANCE}
-      ListHeaderComponent={header}
-      onScrollBeginDrag={Keyboard.dismiss}
+      header={header}
     />
   );
 }

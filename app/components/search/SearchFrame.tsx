@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement, ReactNode} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
@@ -9,24 +9,26 @@ import {IconButton} from '../../ui/IconButton';
 import {Screen} from '../../ui/Screen';
 import {SearchField} from '../../ui/SearchField';
 
-interface SearchFrameProps {
-  label: string;
+export interface SearchContentProps {
   query: string;
   onChangeQuery: (query: string) => void;
+}
+
+interface SearchFrameProps {
+  label: string;
   autoFocus: boolean;
-  children: ReactNode;
+  renderContent: (props: SearchContentProps) => ReactElement;
 }
 
 /** A screen with a back button and a search field, whose content ends above the keyboard. */
 export function SearchFrame({
   label,
-  query,
-  onChangeQuery,
   autoFocus,
-  children,
+  renderContent,
 }: SearchFrameProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const [query, setQuery] = useState('');
   return (
     <Screen>
       <View style={styles.header}>
@@ -38,13 +40,13 @@ export function SearchFrame({
         <SearchField
           label={label}
           value={query}
-          onChangeText={onChangeQuery}
+          onChangeText={setQuery}
           autoFocus={autoFocus}
           style={styles.fill}
         />
       </View>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        {children}
+        {renderContent({query, onChangeQuery: setQuery})}
       </KeyboardAvoidingView>
     </Screen>
   );

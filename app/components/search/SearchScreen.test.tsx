@@ -1,4 +1,10 @@
-import {act, screen, waitFor, within} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 
 import {CITY_IDS} from '../../../dev/profiles/demoProfile';
 import {
@@ -214,6 +220,53 @@ test('"Show more" reveals the rest of a group', async () => {
   await user.press(showMore);
 
   expect(screen.getAllByLabelText(/, Not marked$/).length).toBeGreaterThan(5);
+});
+
+function getResultRows() {
+  return screen.getAllByLabelText(/, Not marked$/);
+}
+
+function resizeResults(height) {
+  fireEvent(screen.getByTestId('search-results'), 'layout', {
+    nativeEvent: {layout: {height}},
+  });
+}
+
+function scrollResults(y) {
+  fireEvent.scroll(screen.getByTestId('search-results'), {
+    nativeEvent: {contentOffset: {y}},
+  });
+}
+
+test('renders only the results that fit above the keyboard', async () => {
+  await renderSearch();
+  await searchFor('sant');
+
+  resizeResults(400);
+
+  expect(getResultRows()).toHaveLength(7);
+});
+
+test('scrolling reaches all 50 cities', async () => {
+  await renderSearch();
+  await searchFor('sant');
+  resizeResults(400);
+
+  scrollResults(2200);
+
+  expect(getResultRows()).toHaveLength(50);
+});
+
+test('a new query renders one viewport again after scrolling', async () => {
+  await renderSearch();
+  await searchFor('sant');
+  resizeResults(400);
+  scrollResults(2200);
+
+  enterQuery('santa');
+
+  await screen.findAllByText('Santa');
+  expect(getResultRows()).toHaveLength(7);
 });
 
 test('opens a trip result', async () => {
