@@ -5,7 +5,12 @@ import {
 import {useIsFocused} from '@react-navigation/native';
 import {useContext, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View, type LayoutChangeEvent} from 'react-native';
+import {
+  Platform,
+  View,
+  type LayoutChangeEvent,
+  type ViewProps,
+} from 'react-native';
 
 import {useSnackbarInset} from '../providers/SnackbarProvider';
 import {createThemedStyles} from '../styles/createThemedStyles';
@@ -40,6 +45,12 @@ const TABS: Record<
   Wishlist: {labelKey: 'wishlist', icon: 'heart-outline', activeIcon: 'heart'},
 };
 
+/** iOS maps neither `tablist` nor `tab` to a trait, and Android throws on `tabbar`. */
+const TAB_BAR_ROLE_PROPS = Platform.select<ViewProps>({
+  ios: {accessibilityRole: 'tabbar'},
+  default: {role: 'tablist'},
+});
+
 export function TabBar({
   state,
   navigation,
@@ -58,7 +69,9 @@ export function TabBar({
 
   return (
     <View
-      role="tablist"
+      {...TAB_BAR_ROLE_PROPS}
+      // View flattening would mount the tabs beside the bar, outside its role.
+      collapsable={false}
       onLayout={handleLayout}
       style={[
         styles.bar,
@@ -66,6 +79,7 @@ export function TabBar({
       ]}>
       {state.routes.map((route, index) => {
         const {labelKey, icon, activeIcon} = TABS[route.name as TabName];
+        const label = t(`tabs.${labelKey}`);
         const isActive = index === state.index;
         const color = isActive ? 'accentText' : 'textMuted';
 
@@ -83,8 +97,11 @@ export function TabBar({
           <Touchable
             key={route.key}
             role="tab"
-            aria-label={t(`tabs.${labelKey}`)}
+            aria-label={label}
             aria-selected={isActive}
+            // The label hardly scales, so iOS enlarges it on a long press at accessibility text sizes.
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={label}
             onPress={handlePress}
             style={styles.tab}>
             <View
@@ -98,7 +115,7 @@ export function TabBar({
               maxFontSizeMultiplier={1.15}
               isCentered
               style={styles.label}>
-              {t(`tabs.${labelKey}`)}
+              {label}
             </AppText>
           </Touchable>
         );
