@@ -25,6 +25,8 @@ export function SegmentedControl<Value extends string>({
   return (
     <View
       role="radiogroup"
+      // View flattening would mount the segments beside the group, outside its role.
+      collapsable={false}
       style={[styles.track, isTextLarge && styles.wrapping, style]}>
       {options.map(option => {
         const isSelected = option.value === value;
