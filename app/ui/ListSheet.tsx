@@ -22,6 +22,8 @@ export function ListSheet({
   return (
     <SheetFrame isFullHeight onClose={headerProps.onClose}>
       <View
+        // View flattening would remove this view, and its escape handler with it.
+        collapsable={false}
         onAccessibilityEscape={headerProps.onClose}
         style={[
           styles.content,

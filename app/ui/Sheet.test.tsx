@@ -1,4 +1,4 @@
-import {act} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {AccessibilityInfo, DeviceEventEmitter, Platform} from 'react-native';
 
 import {renderComponent} from '../../dev/testing/renderComponent';
@@ -15,6 +15,30 @@ test('a sheet announces its title', async () => {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
     'France',
   );
+});
+
+describe.each([
+  ['Sheet', Sheet],
+  ['ListSheet', ListSheet],
+])('%s', (_name, Component) => {
+  test("VoiceOver's escape gesture closes it", async () => {
+    const onClose = jest.fn();
+    await renderComponent(<Component title="Countries" onClose={onClose} />);
+
+    fireEvent(screen.getByText('Countries'), 'accessibilityEscape');
+
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  test('the view with the escape handler is not flattened', async () => {
+    const onClose = jest.fn();
+
+    await renderComponent(<Component title="Countries" onClose={onClose} />);
+
+    expect(
+      screen.UNSAFE_getByProps({onAccessibilityEscape: onClose}),
+    ).toHaveProperty('props.collapsable', false);
+  });
 });
 
 if (Platform.OS === 'android') {

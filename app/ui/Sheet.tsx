@@ -42,6 +42,8 @@ export function Sheet({
       onClose={headerProps.onClose}>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
+          // View flattening would remove this view, and its escape handler with it.
+          collapsable={false}
           onAccessibilityEscape={headerProps.onClose}
           onLayout={event =>
             setHeight(event.nativeEvent.layout.height + HANDLE_HEIGHT)
