@@ -10,6 +10,9 @@ export function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
     <BottomSheetBackdrop
       {...props}
       accessible={false}
+      // The default is a button with an English label, which Android exposes even without `accessible`.
+      accessibilityLabel={null}
+      accessibilityRole={null}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={0.25}

@@ -69,6 +69,9 @@ export function SheetFrame({
     <BottomSheetModal
       ref={sheetRef}
       accessible={false}
+      // The default is a slider with an English label, which Android exposes even without `accessible`.
+      accessibilityLabel={null}
+      accessibilityRole={null}
       stackBehavior="push"
       topInset={top + SPACING.lg}
       enableDynamicSizing={!isFullHeight}
