@@ -11,7 +11,8 @@ export function LoadingState(): ReactElement {
   return (
     <ActivityIndicator
       accessible
-      aria-label={t('common.loading')}
+      // `ActivityIndicator` does not translate `aria-*` props for its native view.
+      accessibilityLabel={t('common.loading')}
       size="large"
       color={colors.accent}
       style={styles.indicator}
