@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {Modal, ScrollView, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {createThemedStyles} from '../styles/createThemedStyles';
 import {FIXED_COLORS, RADIUS, SPACING} from '../styles/tokens';
 import {AppText} from './AppText';
@@ -27,6 +28,8 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
+  // An open dialog can change from progress to a question, which moves no screen reader focus.
+  useAnnouncement(title);
   return (
     <Modal
       transparent
