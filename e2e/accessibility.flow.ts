@@ -36,6 +36,29 @@ async function openStatusSheet(app: AppSession) {
   await app.page.getByRole('button', {name: 'About France'}).tap({trial: true});
 }
 
+async function openAppWithReducedMotion() {
+  const app = await openApp(IN_FRANCE);
+  await app.page.emulateMedia({reducedMotion: 'reduce'});
+  // Reanimated reads the setting once, at launch.
+  await app.restart();
+  return app;
+}
+
+/** Returns a handle to the set of on-screen `y` positions that the sheet's close button has had. */
+function recordSheetPositions({page}: AppSession) {
+  return page.evaluateHandle(() => {
+    const positions = new Set<number>();
+    setInterval(() => {
+      const button = document.querySelector('[aria-label="Close"]');
+      const y = button?.getBoundingClientRect().y ?? Infinity;
+      if (y < window.innerHeight) {
+        positions.add(y);
+      }
+    });
+    return positions;
+  });
+}
+
 test.each(Object.entries(SCREEN_OPENERS))(
   'each control of %s has a name and a 44-point target',
   async (_name, openScreen) => {
@@ -73,6 +96,32 @@ test('an open sheet hides the screen behind it from a screen reader', async () =
 
 test('closing a sheet returns the screen to a screen reader', async () => {
   const app = await openApp(IN_FRANCE);
+  await openStatusSheet(app);
+
+  await app.tap(app.page.getByRole('button', {name: 'Close'}));
+
+  await app.page.getByRole('tab', {name: 'Map'}).waitFor();
+});
+
+test("a sheet has none of its library's English labels", async () => {
+  const app = await openApp(IN_FRANCE);
+
+  await openStatusSheet(app);
+
+  expect(await app.page.getByLabel(/bottom sheet/i).count()).toBe(0);
+});
+
+test('with Reduce Motion, a sheet opens without a slide', async () => {
+  const app = await openAppWithReducedMotion();
+  const positions = await recordSheetPositions(app);
+
+  await openStatusSheet(app);
+
+  expect(await positions.evaluate(values => values.size)).toBe(1);
+});
+
+test('with Reduce Motion, a sheet closes', async () => {
+  const app = await openAppWithReducedMotion();
   await openStatusSheet(app);
 
   await app.tap(app.page.getByRole('button', {name: 'Close'}));

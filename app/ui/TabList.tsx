@@ -1,4 +1,3 @@
-import {useScrollToTop} from '@react-navigation/native';
 import {
   FlashList,
   type FlashListProps,
@@ -7,13 +6,14 @@ import {
 import {type ReactElement, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 
+import {useTabScrollToTop} from '../hooks/useTabScrollToTop';
 import {LIST_DRAW_DISTANCE, SPACING} from '../styles/tokens';
 import {ADD_BUTTON_CLEARANCE} from './FloatingAddButton';
 
 /** A tab's list: it clears the add button, and scrolls to the top on a second tap of the tab. */
 export function TabList<Item>(listProps: FlashListProps<Item>): ReactElement {
   const listRef = useRef<FlashListRef<Item>>(null);
-  useScrollToTop(listRef);
+  useTabScrollToTop(animated => listRef.current?.scrollToTop({animated}));
   return (
     <FlashList
       ref={listRef}
