@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 
 import {renderApp} from '../../../dev/testing/renderApp';
 import {getSettings} from '../../services/storage/settingsRepository';
@@ -69,6 +70,16 @@ test('a Pro theme is previewed with a note', async () => {
     ),
   ).toBeOnTheScreen();
   expect(services.device.systemColors.isDark).toBe(true);
+});
+
+test('the note about a previewed Pro theme is announced', async () => {
+  const {user} = await renderOnboarding();
+
+  await user.press(screen.getByRole('radio', {name: 'Orchid, needs Pro'}));
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    "Previewing Orchid, a Pro theme. You'll start with Coral.",
+  );
 });
 
 test('a previewed Pro theme is not kept', async () => {

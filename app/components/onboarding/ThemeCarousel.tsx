@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {clamp} from '../../domain/geometry/camera';
 import {useTheme} from '../../providers/ThemeProvider';
@@ -12,6 +12,7 @@ import {MAX_NAME_FONT_SCALE} from '../settings/ThemePreview';
 import {ThemeTile} from '../settings/ThemeTile';
 import {useDynamicThemeNote} from '../settings/useDynamicThemeNote';
 import {useThemeChoices} from '../settings/useThemeChoices';
+import {ThemeNote} from './ThemeNote';
 
 const TILE_WIDTH = 108;
 
@@ -32,17 +33,17 @@ export function ThemeCarousel({
   const dynamicThemeNote = useDynamicThemeNote();
   const tileWidth = TILE_WIDTH * clamp(fontScale, 1, MAX_NAME_FONT_SCALE);
 
-  function getNote(): string {
+  function getNote(): string | null {
     if (shownThemeId !== storedThemeId) {
       return t('onboarding.proPreview', {
         proTheme: t(`settings.themes.${shownThemeId}`),
         freeTheme: t(`settings.themes.${storedThemeId}`),
       });
     }
-    return shownThemeId === 'dynamic'
-      ? dynamicThemeNote
-      : t('onboarding.themeHint');
+    return shownThemeId === 'dynamic' ? dynamicThemeNote : null;
   }
+
+  const note = getNote();
 
   return (
     <>
@@ -62,13 +63,15 @@ export function ThemeCarousel({
           />
         ))}
       </ScrollView>
-      <AppText
-        aria-live="polite"
-        variant="caption"
-        color="textMuted"
-        style={styles.note}>
-        {getNote()}
-      </AppText>
+      <View style={styles.note}>
+        {note === null ? (
+          <AppText variant="caption" color="textMuted">
+            {t('onboarding.themeHint')}
+          </AppText>
+        ) : (
+          <ThemeNote message={note} />
+        )}
+      </View>
     </>
   );
 }
