@@ -21,16 +21,17 @@ export async function loadFonts(): Promise<void> {
   );
 }
 
-/** react-native-web drops `maxFontSizeMultiplier`, so this wraps its `forwardRef` component to apply it. */
+/** react-native-web drops `allowFontScaling` and `maxFontSizeMultiplier`, so this wraps its `forwardRef` component to apply them. */
 function capFontScale(component: unknown, fontScale: number): void {
   const forwardRef = component as {
     render: ForwardRefRenderFunction<unknown, TextProps>;
   };
   const {render} = forwardRef;
   forwardRef.render = (props, ref) => {
-    const {maxFontSizeMultiplier, style} = props;
-    const cap: object | undefined = maxFontSizeMultiplier
-      ? {textSizeAdjust: `${Math.min(fontScale, maxFontSizeMultiplier) * 100}%`}
+    const {allowFontScaling = true, maxFontSizeMultiplier, style} = props;
+    const maxScale = allowFontScaling ? maxFontSizeMultiplier : 1;
+    const cap: object | undefined = maxScale
+      ? {textSizeAdjust: `${Math.min(fontScale, maxScale) * 100}%`}
       : undefined;
     return render({...props, style: [style, cap]}, ref);
   };
