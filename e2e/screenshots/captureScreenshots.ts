@@ -28,7 +28,17 @@ const {positionals, values: flags} = parseArgs({
   },
 });
 
-function getOverrides(): OpenAppOptions {
+/** A premium theme needs Pro, so a scenario with `isPro: false` gets the only free dark theme instead. */
+function getThemeOverrides(theme: ThemeId, scenario: Scenario): OpenAppOptions {
+  if (!THEMES[theme].isPro) {
+    return {theme};
+  }
+  return scenario.options?.isPro === false
+    ? {theme: 'dynamic', colorScheme: 'dark'}
+    : {theme, isPro: true};
+}
+
+function getOverrides(scenario: Scenario): OpenAppOptions {
   const {theme, locale, width, 'text-scale': textScale} = flags;
   if (theme !== undefined && !(theme in THEMES)) {
     throw new RangeError(
@@ -39,10 +49,12 @@ function getOverrides(): OpenAppOptions {
     throw new RangeError(`--locale ${locale} is not a supported locale`);
   }
   return {
-    // A premium theme applies only to a Pro user.
-    ...(theme && {theme}),
-    ...(THEMES[theme as ThemeId]?.isPro && {isPro: true}),
-    ...(locale && {locale}),
+    ...(theme && getThemeOverrides(theme as ThemeId, scenario)),
+    // A screen that cannot read the settings uses the device's language.
+    ...(locale && {
+      locale,
+      switches: {...scenario.options?.switches, languageTags: [locale]},
+    }),
     ...(width && {width: Number(width)}),
     ...(textScale && {fontScale: Number(textScale)}),
   };
@@ -77,7 +89,7 @@ async function captureScenario(
   const app = await openApp({
     pixelRatio: 2,
     ...scenario.options,
-    ...getOverrides(),
+    ...getOverrides(scenario),
   });
   await scenario.prepare?.(app).catch(error => reportFailure(imagePath, error));
   await captureStableImage(app.page, imagePath);

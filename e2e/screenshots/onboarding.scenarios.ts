@@ -1,7 +1,7 @@
 import {openLanguageSheet} from '../harness/settingsSteps';
 import type {Scenario} from './scenario';
 
-const options = {isOnboarded: false};
+const options = {isOnboarded: false, isPro: false};
 
 export const scenarios: Scenario[] = [
   {name: 'welcome', options},
@@ -15,6 +15,14 @@ export const scenarios: Scenario[] = [
     name: 'pro-preview',
     options,
     prepare: ({page, tap}) => tap(page.getByRole('radio').nth(5)),
+  },
+  {
+    name: 'save-failed',
+    options,
+    async prepare({page, tap, setSwitches}) {
+      await setSwitches({databaseFailure: 'write'});
+      await tap(page.getByRole('radio').nth(3));
+    },
   },
   {name: 'languages', options, prepare: openLanguageSheet},
   {

@@ -13,7 +13,7 @@ function createPriceScenario(
   name: string,
   switches: Partial<Switches>,
 ): Scenario {
-  return {name, options: {switches}, prepare: openPaywall};
+  return {name, options: {isPro: false, switches}, prepare: openPaywall};
 }
 
 function createPurchaseScenario(
@@ -22,6 +22,7 @@ function createPurchaseScenario(
 ): Scenario {
   return {
     name,
+    options: {isPro: false},
     async prepare(app) {
       await openPaywall(app);
       const buyButton = app.page.getByRole('button', {name: FAKE_PRICE});
@@ -36,7 +37,7 @@ export const scenarios: Scenario[] = [
   createPriceScenario('ready', {}),
   {
     name: 'ready-small-phone',
-    options: {width: 320, height: 568},
+    options: {isPro: false, width: 320, height: 568},
     prepare: openPaywall,
   },
   createPriceScenario('price-loading', {isBillingPaused: true}),
