@@ -48,7 +48,7 @@ function createPendingScenario(
       await app.setSwitches(switches);
       await app.tap(neighbour);
       await app.page.mouse.move(160, 400);
-      await app.page.mouse.wheel(0, 400);
+      await app.page.mouse.wheel(0, 5000);
     },
   };
 }

@@ -15,6 +15,7 @@ function tapButton({page, tap}: AppSession, name: string): Promise<void> {
 
 export const scenarios: Scenario[] = [
   {name: 'first-run'},
+  {name: 'first-run-small-phone', options: {width: 320, height: 568}},
   {name: 'europe', options: createOptions('IT')},
   {name: 'many-cities', options: createOptions('IT', {profile: 'tenTimes'})},
   {name: 'dark', options: createOptions('IT', {theme: 'aurora', isPro: true})},
@@ -22,6 +23,25 @@ export const scenarios: Scenario[] = [
     name: 'country-sheet',
     options: createOptions('DE'),
     prepare: async app => app.tap(await getShapePosition(app, 'DE')),
+  },
+  {
+    name: 'year-chooser',
+    options: createOptions('DE'),
+    async prepare(app) {
+      await app.tap(await getShapePosition(app, 'DE'));
+      await tapButton(app, app.t('marks.firstVisited'));
+    },
+  },
+  {
+    name: 'save-failed',
+    options: createOptions('DE', {profile: 'empty'}),
+    async prepare(app) {
+      await app.tap(await getShapePosition(app, 'DE'));
+      await app.setSwitches({databaseFailure: 'write'});
+      await app.tap(
+        app.page.getByRole('button', {name: app.t('status.been'), exact: true}),
+      );
+    },
   },
   {
     name: 'regions',
@@ -54,6 +74,10 @@ export const scenarios: Scenario[] = [
   {
     name: 'disputed-off',
     options: createOptions('MR', {settings: {showDisputed: false}}),
+  },
+  {
+    name: 'checklist-empty',
+    prepare: app => tapButton(app, app.t('map.checklist.title')),
   },
   {
     name: 'checklist',

@@ -1,3 +1,4 @@
+import type {Switches} from '../../dev/fakes/switches';
 import type {AppSession} from '../harness/openApp';
 import {openSettings} from '../harness/settingsSteps';
 import type {Scenario} from './scenario';
@@ -12,8 +13,33 @@ async function openAbout(app: AppSession): Promise<void> {
   await app.tap(app.page.getByTestId('about-row'));
 }
 
+function createRestoreScenario(
+  name: string,
+  switches: Partial<Switches>,
+): Scenario {
+  return {
+    name,
+    async prepare(app) {
+      await scrollToEnd(app);
+      await app.setSwitches(switches);
+      await app.tap(
+        app.page.getByRole('button', {name: app.t('paywall.restore')}),
+      );
+    },
+  };
+}
+
 export const scenarios: Scenario[] = [
   {name: 'top', prepare: openSettings},
+  {
+    name: 'middle',
+    async prepare(app) {
+      await openSettings(app);
+      await app.page
+        .getByRole('heading', {name: app.t('settings.mapAndLanguage')})
+        .evaluate(element => element.scrollIntoView());
+    },
+  },
   {name: 'end', prepare: scrollToEnd},
   {
     name: 'pro-top',
@@ -30,6 +56,8 @@ export const scenarios: Scenario[] = [
     options: {theme: 'dynamic', colorScheme: 'dark'},
     prepare: openSettings,
   },
+  createRestoreScenario('restoring', {isBillingPaused: true}),
+  createRestoreScenario('restore-offline', {isOffline: true}),
   {name: 'about', prepare: openAbout},
   {
     name: 'credits',
