@@ -9,6 +9,8 @@ import {AppText} from '../../ui/AppText';
 import {IconButton} from '../../ui/IconButton';
 import {useMarks} from '../marks/useMarks';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface CitiesTitleProps {
   cities: readonly City[];
   isAnyExpanded: boolean;
@@ -31,6 +33,10 @@ export function CitiesTitle({
     count: visitedCount,
     countries: t('cities.summaryCountries', {count: countryCount}),
   });
+  const wantSummary = t('cities.summaryWant', {count: wantCount}).replace(
+    / /g,
+    NO_BREAK_SPACE,
+  );
 
   return (
     <View>
@@ -48,9 +54,7 @@ export function CitiesTitle({
         />
       </View>
       <AppText variant="caption" color="textMuted">
-        {wantCount > 0
-          ? `${summary} ${t('cities.summaryWant', {count: wantCount})}`
-          : summary}
+        {wantCount > 0 ? `${summary} ${wantSummary}` : summary}
       </AppText>
     </View>
   );
@@ -62,5 +66,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     marginBottom: -SPACING.xs,
   },
-  title: {flex: 1},
+  title: {flex: 1, paddingVertical: SPACING.xs},
 });

@@ -31,8 +31,14 @@ export function CityGroupHeader({
       aria-expanded={isExpanded}
       leading={<Flag iso2={iso2} />}
       title={<AppText variant="subheading">{country}</AppText>}
-      value={formatNumber(cityCount)}
-      trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />}
+      trailing={
+        <>
+          <AppText variant="caption" color="textMuted">
+            {formatNumber(cityCount)}
+          </AppText>
+          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
+        </>
+      }
       onPress={onPress}
       style={styles.row}
     />
