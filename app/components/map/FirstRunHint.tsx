@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {createThemedStyles} from '../../styles/createThemedStyles';
 import {MIN_TOUCH_SIZE, RADIUS, SHADOWS, SPACING} from '../../styles/tokens';
@@ -12,12 +12,15 @@ import {Touchable} from '../../ui/Touchable';
 
 /** The card has no room to scroll, and the map must stay visible above it. */
 const MAX_FONT_SCALE = 1.3;
+/** In a shorter window, the card omits its second text to leave room for the map. */
+const MIN_HEIGHT_FOR_MESSAGE = 640;
 
 /** Takes the place of the filter chips until something is marked. */
 export function FirstRunHint(): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const {height} = useWindowDimensions();
 
   return (
     <View style={styles.card}>
@@ -27,12 +30,14 @@ export function FirstRunHint(): ReactElement {
           <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {t('map.hintTitle')}
           </AppText>
-          <AppText
-            variant="caption"
-            color="textMuted"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {t('map.hintMessage')}
-          </AppText>
+          {height >= MIN_HEIGHT_FOR_MESSAGE && (
+            <AppText
+              variant="caption"
+              color="textMuted"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {t('map.hintMessage')}
+            </AppText>
+          )}
         </View>
       </View>
       <Touchable

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 
 import type {Point, Size} from '../../domain/geometry/bounds';
@@ -24,8 +24,10 @@ import {useMapContent} from './useMapContent';
 
 /** A finger that moves farther than this many points is panning. */
 const MAX_TAP_DISTANCE = 10;
-/** The points at the bottom of the map that the status sheet and its snackbar cover. */
+/** The points at the bottom of the map that the status sheet and its snackbar cover at the default text size. */
 const SHEET_COVER_HEIGHT = 330;
+/** On a shorter map, a column of buttons above the footer would reach under the header. */
+const MIN_HEIGHT_FOR_BUTTON_COLUMN = 620;
 
 interface InteractiveMapProps {
   size: Size;
@@ -42,6 +44,7 @@ export function InteractiveMap({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {device} = useServices();
+  const {fontScale} = useWindowDimensions();
   const content = useMapContent(filter);
   const [openingCamera] = useState(() =>
     getOpeningCamera(device.getRegionCode(), size),
@@ -65,7 +68,8 @@ export function InteractiveMap({
   function selectPlace(screenPoint: Point): void {
     const place = findPlace(screenPoint);
     setSelectedPlace(place);
-    const maxY = Math.max(size.height - SHEET_COVER_HEIGHT, 0.4 * size.height);
+    const coverHeight = SHEET_COVER_HEIGHT * Math.max(fontScale, 1);
+    const maxY = Math.max(size.height - coverHeight, 0.4 * size.height);
     if (place && screenPoint.y > maxY) {
       moveCamera(
         panCamera(liveCamera.get(), {x: 0, y: maxY - screenPoint.y}, size),
@@ -125,6 +129,7 @@ export function InteractiveMap({
       <View style={styles.controls}>
         {selectedPlace === null && (
           <MapButtons
+            isHorizontal={size.height < MIN_HEIGHT_FOR_BUTTON_COLUMN}
             onZoom={zoomAtCenter}
             onShowWorld={() => moveCamera(getWorldCamera(size))}
             onOpenChecklist={openChecklist}

@@ -9,6 +9,7 @@ import {IconButton} from '../../ui/IconButton';
 const ZOOM_FACTOR = 2;
 
 interface MapButtonsProps {
+  isHorizontal: boolean;
   onZoom: (factor: number) => void;
   onShowWorld: () => void;
   onOpenChecklist: () => void;
@@ -16,6 +17,7 @@ interface MapButtonsProps {
 
 /** The zoom buttons are the one-finger alternative to a pinch. */
 export function MapButtons({
+  isHorizontal,
   onZoom,
   onShowWorld,
   onOpenChecklist,
@@ -23,8 +25,8 @@ export function MapButtons({
   const {t} = useTranslation();
   const styles = useStyles();
   return (
-    <View style={styles.column}>
-      <View style={styles.group}>
+    <View style={[styles.buttons, isHorizontal && styles.horizontal]}>
+      <View style={[styles.group, isHorizontal && styles.horizontal]}>
         <IconButton
           icon="plus"
           label={t('map.zoomIn')}
@@ -52,7 +54,8 @@ export function MapButtons({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  column: {
+  horizontal: {flexDirection: 'row'},
+  buttons: {
     alignSelf: 'flex-end',
     gap: SPACING.sm,
     marginHorizontal: SPACING.lg,

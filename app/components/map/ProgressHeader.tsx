@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {getWorldPercentage, WORLD_COUNTRY_COUNT} from '../../domain/progress';
+import {useIsTextLarge} from '../../hooks/useIsTextLarge';
 import {useFormatters} from '../../providers/LocaleProvider';
 import {createThemedStyles} from '../../styles/createThemedStyles';
 import {RADIUS, SHADOWS, SPACING} from '../../styles/tokens';
@@ -22,6 +23,7 @@ export function ProgressHeader(): ReactElement {
   const {formatPercentage} = useFormatters();
   const {visitedCount, percentage} = useWorldProgress();
   const displayedCount = useCountUp(visitedCount, !useIsFocused());
+  const isTextLarge = useIsTextLarge();
 
   return (
     <Touchable
@@ -37,12 +39,14 @@ export function ProgressHeader(): ReactElement {
           visitedCount={displayedCount}
           percentage={getWorldPercentage(displayedCount)}
         />
-        <AppText
-          variant="caption"
-          color="textMuted"
-          maxFontSizeMultiplier={1.3}>
-          {t('map.ofTheWorld')}
-        </AppText>
+        {!isTextLarge && (
+          <AppText
+            variant="caption"
+            color="textMuted"
+            maxFontSizeMultiplier={1.3}>
+            {t('map.ofTheWorld')}
+          </AppText>
+        )}
       </View>
       <ProgressBar fraction={displayedCount / WORLD_COUNTRY_COUNT} />
     </Touchable>
