@@ -63,6 +63,8 @@ const useStyles = createThemedStyles(colors => ({
     maxWidth: '100%',
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
+    // Keeps wrapped rows apart when large text makes a chip taller than `minHeight`.
+    paddingVertical: SPACING.xs,
   },
   chip: {
     minHeight: 36,

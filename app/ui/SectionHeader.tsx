@@ -18,14 +18,16 @@ export function SectionHeader({
 }: SectionHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
-      <AppText role="heading" variant="subheading" style={styles.title}>
-        {title}
-      </AppText>
-      {Boolean(detail) && (
-        <AppText variant="captionStrong" color="textMuted">
-          {detail}
+      <View style={styles.texts}>
+        <AppText role="heading" variant="subheading" style={styles.title}>
+          {title}
         </AppText>
-      )}
+        {Boolean(detail) && (
+          <AppText variant="captionStrong" color="textMuted">
+            {detail}
+          </AppText>
+        )}
+      </View>
       {trailing}
     </View>
   );
@@ -40,5 +42,13 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.sm,
     paddingHorizontal: 2,
   },
-  title: {flex: 1},
+  // `detail` wraps under the title when both do not fit.
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+  },
+  title: {flexGrow: 1, maxWidth: '100%'},
 });

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {Country} from '../../domain/places';
+import {useIsTextLarge} from '../../hooks/useIsTextLarge';
 import {useFormatters, useLocale} from '../../providers/LocaleProvider';
 import {getCapitalName} from '../../services/reference/countries';
 import {SPACING} from '../../styles/tokens';
@@ -16,6 +17,7 @@ interface CountryFactsProps {
 export function CountryFacts({country}: CountryFactsProps): ReactElement {
   const {t} = useTranslation();
   const {formatNumber} = useFormatters();
+  const isStacked = useIsTextLarge();
   const capital = getCapitalName(country.iso2, useLocale());
   const facts = [
     {label: t('country.capital'), value: capital},
@@ -27,7 +29,7 @@ export function CountryFacts({country}: CountryFactsProps): ReactElement {
   ].filter(({value}) => value !== null);
 
   return (
-    <View style={styles.facts}>
+    <View style={[styles.facts, !isStacked && styles.inlineFacts]}>
       {facts.map(({label, value}) => (
         <View
           key={label}
@@ -45,12 +47,10 @@ export function CountryFacts({country}: CountryFactsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  facts: {
+  facts: {gap: SPACING.md, padding: SPACING.lg},
+  inlineFacts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: SPACING.md,
-    padding: SPACING.lg,
   },
-  fact: {maxWidth: '100%'},
+  fact: {flexGrow: 1, maxWidth: '100%'},
 });

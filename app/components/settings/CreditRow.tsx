@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Linking, StyleSheet, View} from 'react-native';
 
+import {useIsTextLarge} from '../../hooks/useIsTextLarge';
 import {showSnackbar} from '../../providers/SnackbarProvider';
 import {MIN_TOUCH_SIZE, SPACING} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
@@ -16,6 +17,7 @@ interface CreditRowProps {
 /** Two links: one to the source and one to its licence. */
 export function CreditRow({credit}: CreditRowProps): ReactElement {
   const {t} = useTranslation();
+  const isStacked = useIsTextLarge();
   const {source, sourceUrl, licenceUrl, isModified} = credit;
   const subject = t(`settings.about.subjects.${credit.subject}`);
   const licence = credit.licence ?? t('settings.about.publicDomain');
@@ -31,7 +33,7 @@ export function CreditRow({credit}: CreditRowProps): ReactElement {
       <Touchable
         role="link"
         onPress={() => openLink(sourceUrl)}
-        style={styles.source}>
+        style={[styles.source, isStacked && styles.stackedSource]}>
         <AppText variant="bodyStrong">{source}</AppText>
         <AppText variant="caption" color="textMuted">
           {isModified ? t('settings.about.modified', {subject}) : subject}
@@ -66,6 +68,7 @@ const styles = StyleSheet.create({
     flexBasis: 130,
     justifyContent: 'center',
   },
+  stackedSource: {flexBasis: '100%'},
   licence: {
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
