@@ -39,5 +39,7 @@ const useStyles = createThemedStyles(colors => ({
     borderTopLeftRadius: RADIUS.xl,
     borderTopRightRadius: RADIUS.xl,
     backgroundColor: colors.background,
+    // In a dark theme, the ocean has the colour of the background.
+    boxShadow: `0 -1px 0 ${colors.border}`,
   },
 }));

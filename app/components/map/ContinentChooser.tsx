@@ -1,8 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import type {GeographicBounds} from '../../domain/geometry/projection';
+import {createThemedStyles} from '../../styles/createThemedStyles';
 import {SPACING} from '../../styles/tokens';
 import {Card} from '../../ui/Card';
 import {Chip} from '../../ui/Chip';
@@ -31,6 +32,7 @@ export function ContinentChooser({
   onChange,
 }: ContinentChooserProps): ReactElement {
   const {t} = useTranslation();
+  const styles = useStyles();
   const marks = useMarks('country');
   return (
     <>
@@ -58,7 +60,12 @@ export function ContinentChooser({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(colors => ({
   chips: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm},
-  map: {height: 168, marginTop: SPACING.sm},
-});
+  map: {
+    height: 168,
+    marginTop: SPACING.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+}));

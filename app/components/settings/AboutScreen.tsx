@@ -1,8 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {useServices} from '../../providers/ServicesContext';
+import {createThemedStyles} from '../../styles/createThemedStyles';
 import {SPACING} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
 import {Card} from '../../ui/Card';
@@ -19,12 +20,13 @@ import {PrivacyStatement} from './PrivacyStatement';
 
 export function AboutScreen(): ReactElement {
   const {t} = useTranslation();
+  const styles = useStyles();
   const {device} = useServices();
   return (
     <Screen>
       <ScreenHeader title={t('settings.about.title')} />
       <ScreenScrollView>
-        <Card>
+        <Card style={styles.card}>
           <View style={styles.map}>
             <StaticMap frame={HERO_FRAME} countryStatuses={PREVIEW_STATUSES} />
           </View>
@@ -60,7 +62,8 @@ export function AboutScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(colors => ({
+  card: {borderWidth: 1, borderColor: colors.border},
   map: {height: 140},
   identity: {
     flexDirection: 'row',
@@ -72,4 +75,4 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   note: {marginTop: SPACING.sm, paddingHorizontal: 2},
-});
+}));

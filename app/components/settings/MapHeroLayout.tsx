@@ -1,5 +1,5 @@
-import type {ReactElement, ReactNode} from 'react';
-import {ScrollView, View} from 'react-native';
+import {useState, type ReactElement, type ReactNode} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {ThemeContext} from '../../providers/ThemeProvider';
@@ -7,6 +7,8 @@ import {createThemedStyles} from '../../styles/createThemedStyles';
 import type {Theme} from '../../styles/theme';
 import {RADIUS, SHADOWS, SPACING} from '../../styles/tokens';
 import {StaticMap} from '../map/StaticMap';
+import {useLayoutSize} from '../map/useLayoutSize';
+import {StatusBarScrim} from '../trips/detail/StatusBarScrim';
 import {HERO_FRAME, PREVIEW_STATUSES} from './previewMap';
 
 const MIN_MAP_HEIGHT = 108;
@@ -27,6 +29,12 @@ export function MapHeroLayout({
 }: MapHeroLayoutProps): ReactElement {
   const styles = useStyles();
   const {top} = useSafeAreaInsets();
+  const [viewportSize, handleLayout] = useLayoutSize();
+  const [contentHeight, setContentHeight] = useState(0);
+  // The margin of one point absorbs the rounding of both heights to pixels.
+  const isOverflowing =
+    viewportSize !== null && contentHeight > viewportSize.height + 1;
+
   return (
     <>
       <View
@@ -36,6 +44,9 @@ export function MapHeroLayout({
         ]}>
         <ThemeContext value={mapTheme}>
           <StaticMap frame={HERO_FRAME} countryStatuses={PREVIEW_STATUSES} />
+          <View style={StyleSheet.absoluteFill}>
+            <StatusBarScrim />
+          </View>
           {overlay}
         </ThemeContext>
       </View>
@@ -43,9 +54,12 @@ export function MapHeroLayout({
         <ScrollView
           alwaysBounceVertical={false}
           persistentScrollbar
+          onLayout={handleLayout}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
           contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
+        {isOverflowing && <View style={styles.scrollEdge} />}
       </View>
     </>
   );
@@ -64,7 +78,16 @@ const useStyles = createThemedStyles(colors => ({
     borderTopLeftRadius: RADIUS.xl,
     borderTopRightRadius: RADIUS.xl,
     backgroundColor: colors.background,
-    boxShadow: SHADOWS.raisedPanel,
+    // In a dark theme, the ocean has the colour of the background.
+    boxShadow: `0 -1px 0 ${colors.border}, ${SHADOWS.raisedPanel}`,
+  },
+  scrollEdge: {
+    position: 'absolute',
+    start: 0,
+    end: 0,
+    bottom: 0,
+    height: 1,
+    backgroundColor: colors.border,
   },
   content: {
     paddingTop: SPACING.xl,

@@ -51,6 +51,8 @@ const useStyles = createThemedStyles(colors => ({
   card: {
     flexGrow: 1,
     overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: RADIUS.md,
     backgroundColor: colors.surface,
     boxShadow: SHADOWS.card,
@@ -71,5 +73,5 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.text,
   },
-  name: {paddingStart: SPACING.sm, paddingEnd: 2, paddingVertical: 6},
+  name: {paddingStart: 7, paddingEnd: 1, paddingVertical: 6},
 }));
