@@ -118,3 +118,14 @@ test('a snackbar moves down when the sheet under it closes', async () => {
     boxOverSheet.y + 100,
   );
 });
+
+test('the progress card does not cover the zoom button in a short window', async () => {
+  const {page} = await openApp({width: 320, height: 568});
+
+  const card = await page.getByRole('button', {name: /195/}).boundingBox();
+  const zoomButton = await page
+    .getByRole('button', {name: 'Zoom in'})
+    .boundingBox();
+
+  expect(zoomButton.y).toBeGreaterThan(card.y + card.height);
+});

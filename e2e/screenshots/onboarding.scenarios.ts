@@ -30,7 +30,8 @@ export const scenarios: Scenario[] = [
     options,
     async prepare(app) {
       await openLanguageSheet(app);
-      await app.tap(app.page.getByRole('radio', {name: 'العربية'}));
+      const name = app.locale === 'ar' ? 'English' : 'العربية';
+      await app.tap(app.page.getByRole('radio', {name}));
     },
   },
 ];
