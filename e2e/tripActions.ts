@@ -35,6 +35,15 @@ export async function openTripEditor(
   await tapButton(app, app.t('trips.editTrip'));
 }
 
+/** Taps the Trips tab's floating button, or the button of its empty state. */
+export function tapAddTrip(app: AppSession): Promise<void> {
+  return app.tap(
+    getButton(app, app.t('trips.newTrip')).or(
+      getButton(app, app.t('trips.empty.add')),
+    ),
+  );
+}
+
 /** Opens the editor from the Trips tab, and enters `name` and `dateRange`. */
 export async function fillNewTrip(
   app: AppSession,
@@ -42,7 +51,7 @@ export async function fillNewTrip(
   dateRange: DateRange,
 ): Promise<void> {
   const {page, t} = app;
-  await tapButton(app, t('trips.newTrip'));
+  await tapAddTrip(app);
   await page.getByRole('textbox', {name: t('trips.editor.name')}).fill(name);
   await tapButton(app, t('trips.editor.startDate'));
   await app.pickDate(dateRange.startDate);

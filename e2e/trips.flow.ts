@@ -164,7 +164,7 @@ test('a new query in a scrolled city picker shows its best match', async () => {
   const app = await openApp();
   const {page} = app;
   await openTripsTab(app);
-  await tapButton(app, 'New trip');
+  await tapButton(app, 'Add a trip');
   await searchCities(app, 's');
   await page.getByRole('checkbox', {name: /^Shanghai/}).hover();
   await page.mouse.wheel(0, 2000);

@@ -40,7 +40,7 @@ export async function renderTripsTab(
       await screen.findByLabelText('Name');
     },
     async startNewTrip(name) {
-      await app.pressButton('New trip');
+      await app.pressButton(/^(New trip|Add a trip)$/);
       await user.paste(screen.getByLabelText('Name'), name);
     },
     async setDates(startDate, endDate) {

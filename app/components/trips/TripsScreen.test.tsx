@@ -27,6 +27,20 @@ test('the empty list offers a first trip and an import', async () => {
   ).toBeVisible();
 });
 
+test('the empty list has no floating add button', async () => {
+  await renderTripsTab();
+
+  await screen.findByRole('button', {name: 'Add a trip'});
+
+  expect(screen.queryByRole('button', {name: 'New trip'})).toBeNull();
+});
+
+test('a timeline without trips has the floating add button', async () => {
+  await renderTimeline({countries: {PE: ['been', 2016]}});
+
+  expect(await screen.findByRole('button', {name: 'New trip'})).toBeVisible();
+});
+
 test('acceptance check 5: trips on 1-10 and 8-12 March make 12 days abroad', async () => {
   const app = await renderTripsTab();
 

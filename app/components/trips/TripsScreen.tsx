@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -7,7 +6,6 @@ import {countDistinctDays} from '../../domain/dates';
 import {useUnescoVisits} from '../../hooks/useUnescoVisits';
 import {TopBar} from '../../navigation/TopBar';
 import {SPACING} from '../../styles/tokens';
-import {FloatingAddButton} from '../../ui/FloatingAddButton';
 import {PendingQueries} from '../../ui/PendingQueries';
 import {Screen} from '../../ui/Screen';
 import {SegmentedControl} from '../../ui/SegmentedControl';
@@ -20,7 +18,6 @@ type ViewMode = 'list' | 'timeline';
 
 export function TripsScreen(): ReactElement {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const tripsQuery = useTrips();
   // Loaded with the trips, so that the timeline opens without a spinner.
   const visitsQuery = useUnescoVisits();
@@ -66,10 +63,6 @@ export function TripsScreen(): ReactElement {
         />
       </View>
       {renderContent()}
-      <FloatingAddButton
-        label={t('trips.newTrip')}
-        onPress={() => navigation.navigate('TripEditor')}
-      />
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {TripSummary} from '../../../domain/trips';
 import {TabList} from '../../../ui/TabList';
+import {AddTripButton} from '../AddTripButton';
 import {TripsEmptyState} from '../TripsEmptyState';
 import {TripCard} from './TripCard';
 
@@ -25,11 +26,14 @@ export function TripList({trips}: TripListProps): ReactElement {
     );
   }
   return (
-    <TabList
-      data={trips}
-      keyExtractor={trip => trip.id}
-      getItemType={trip => (trip.coverUri ? 'photo' : 'map')}
-      renderItem={renderTripCard}
-    />
+    <>
+      <TabList
+        data={trips}
+        keyExtractor={trip => trip.id}
+        getItemType={trip => (trip.coverUri ? 'photo' : 'map')}
+        renderItem={renderTripCard}
+      />
+      <AddTripButton />
+    </>
   );
 }

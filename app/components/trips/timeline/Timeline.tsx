@@ -10,6 +10,7 @@ import type {TripSummary} from '../../../domain/trips';
 import type {UnescoVisit} from '../../../domain/userData';
 import {TabList} from '../../../ui/TabList';
 import {useMarks} from '../../marks/useMarks';
+import {AddTripButton} from '../AddTripButton';
 import {TripsEmptyState} from '../TripsEmptyState';
 import {FirstVisitEntry} from './FirstVisitEntry';
 import {SiteVisitEntry} from './SiteVisitEntry';
@@ -62,6 +63,13 @@ export function Timeline({trips, unescoVisits}: TimelineProps): ReactElement {
     );
   }
   return (
-    <TabList data={rows} getItemType={row => row.type} renderItem={renderRow} />
+    <>
+      <TabList
+        data={rows}
+        getItemType={row => row.type}
+        renderItem={renderRow}
+      />
+      <AddTripButton />
+    </>
   );
 }
