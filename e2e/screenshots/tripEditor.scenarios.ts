@@ -7,6 +7,7 @@ import {
   openTripsTab,
   pickPhotos,
   searchCities,
+  tapAddTrip,
   tapButton,
 } from '../tripActions';
 import type {Scenario} from './scenario';
@@ -15,7 +16,7 @@ const NEXT_YEAR = new Date().getFullYear() + 1;
 
 async function openNewTrip(app: AppSession): Promise<void> {
   await openTripsTab(app);
-  await tapButton(app, app.t('trips.newTrip'));
+  await tapAddTrip(app);
 }
 
 function scrollToNote({page, t}: AppSession): Promise<void> {
@@ -42,6 +43,19 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'save-failed',
+    prepare: async app => {
+      await openTripsTab(app);
+      await fillNewTrip(app, 'Alps', {
+        startDate: '2025-03-01',
+        endDate: '2025-03-10',
+      });
+      await app.setSwitches({databaseFailure: 'write'});
+      await tapButton(app, app.t('trips.editor.save'));
+      await app.page.getByText(app.t('common.saveFailed')).waitFor();
+    },
+  },
+  {
     name: 'upcoming',
     prepare: async app => {
       await openTripsTab(app);
@@ -52,6 +66,8 @@ export const scenarios: Scenario[] = [
       await searchCities(app, 'kyoto');
       await app.tap(app.page.getByRole('checkbox').first());
       await tapButton(app, app.t('common.done'));
+      await app.page.getByRole('searchbox').waitFor({state: 'detached'});
+      await getButton(app, app.t('trips.photos.add')).scrollIntoViewIfNeeded();
     },
   },
   {
@@ -74,6 +90,29 @@ export const scenarios: Scenario[] = [
     prepare: async app => {
       await openNewTrip(app);
       await searchCities(app, 'zzzz');
+    },
+  },
+  {
+    name: 'city-empty',
+    prepare: async app => {
+      await openNewTrip(app);
+      await searchCities(app, '');
+    },
+  },
+  {
+    name: 'city-loading',
+    prepare: async app => {
+      await openNewTrip(app);
+      await app.setSwitches({isDatabasePaused: true});
+      await searchCities(app, 'wien');
+    },
+  },
+  {
+    name: 'city-error',
+    prepare: async app => {
+      await openNewTrip(app);
+      await app.setSwitches({databaseFailure: 'read'});
+      await searchCities(app, 'wien');
     },
   },
   {

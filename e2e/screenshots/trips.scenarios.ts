@@ -1,3 +1,4 @@
+import type {Switches} from '../../dev/fakes/switches';
 import {CITY_IDS} from '../../dev/profiles/demoProfile';
 import type {SeedData} from '../../dev/profiles/seedData';
 import type {AppSession} from '../harness/openApp';
@@ -90,6 +91,22 @@ async function openViewer(
   );
 }
 
+function createPendingDetailScenario(
+  name: string,
+  switches: Partial<Switches>,
+): Scenario {
+  return {
+    name,
+    options: {data: MISSING_PHOTOS},
+    prepare: async app => {
+      await openTripsTab(app);
+      await getButton(app, 'Iceland').waitFor();
+      await app.setSwitches(switches);
+      await tapButton(app, 'Iceland');
+    },
+  };
+}
+
 export const scenarios: Scenario[] = [
   {name: 'list', options: {profile: 'demo'}, prepare: openTripsTab},
   {name: 'list-map-covers', options: {data: MAP_COVERS}, prepare: openTripsTab},
@@ -163,6 +180,8 @@ export const scenarios: Scenario[] = [
     options: {data: MISSING_PHOTOS},
     prepare: app => openTrip(app, 'Iceland'),
   },
+  createPendingDetailScenario('detail-loading', {isDatabasePaused: true}),
+  createPendingDetailScenario('detail-error', {databaseFailure: 'read'}),
   {
     name: 'delete-confirmation',
     options: {data: MAP_COVERS},

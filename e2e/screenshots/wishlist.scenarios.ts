@@ -30,6 +30,22 @@ function createFilterScenario(filter: 'open' | 'done'): Scenario {
 export const scenarios: Scenario[] = [
   {name: 'empty', prepare: openWishlist},
   {name: 'list', options: {profile: 'demo'}, prepare: openWishlist},
+  {
+    name: 'list-long-content',
+    options: {
+      data: {
+        wishItems: [
+          {
+            title:
+              'Cycle the whole Danube from the Black Forest to the Black Sea, and swim in it once in every country',
+            note: 'Start in May, before the campsites fill up. '.repeat(6),
+            countryIso2s: ['DE', 'AT', 'BA', 'HU', 'RS', 'RO', 'BG'],
+          },
+        ],
+      },
+    },
+    prepare: openWishlist,
+  },
   createFilterScenario('open'),
   createFilterScenario('done'),
   {
@@ -81,6 +97,16 @@ export const scenarios: Scenario[] = [
         .getByRole('textbox')
         .first()
         .fill('Night train '.repeat(11));
+    },
+  },
+  {
+    name: 'editor-save-failed',
+    prepare: async app => {
+      await openEditor(app);
+      await app.page.getByRole('textbox').first().fill('Night train');
+      await app.setSwitches({databaseFailure: 'write'});
+      await app.tap(app.page.getByRole('button', {name: app.t('common.save')}));
+      await app.page.getByText(app.t('common.saveFailed')).waitFor();
     },
   },
   {

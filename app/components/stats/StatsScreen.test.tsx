@@ -130,6 +130,18 @@ test('a Pro user shares a 1080 by 1920 image', async () => {
   });
 });
 
+test('a share on a full disk explains the failure', async () => {
+  const {user, services} = await openReview({isPro: true});
+  await user.press(screen.getByRole('button', {name: 'Share card'}));
+  services.switches.isDiskFull = true;
+
+  await user.press(await screen.findByRole('button', {name: 'Share'}));
+
+  expect(
+    await screen.findByText(/^The card couldn't be created/),
+  ).toBeOnTheScreen();
+});
+
 test('the UNESCO tile lists the visited sites under their country', async () => {
   const {user} = await openStats({
     data: {unescoVisits: [{siteId: 274, visitedAt: null}]},
