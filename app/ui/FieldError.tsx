@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useAnnouncement} from '../hooks/useAnnouncement';
 import {SPACING} from '../styles/tokens';
 import {AppText} from './AppText';
+import {FirstLineAligner} from './FirstLineAligner';
 import {Icon} from './Icon';
 
 interface FieldErrorProps {
@@ -15,7 +16,9 @@ export function FieldError({message}: FieldErrorProps): ReactElement {
 
   return (
     <View style={styles.container}>
-      <Icon name="alert-circle" size={18} color="danger" />
+      <FirstLineAligner variant="caption">
+        <Icon name="alert-circle" size={18} color="danger" />
+      </FirstLineAligner>
       <AppText
         role="alert"
         variant="caption"

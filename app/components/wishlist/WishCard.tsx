@@ -7,6 +7,7 @@ import {SPACING} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
 import {Card} from '../../ui/Card';
 import {CheckboxMark} from '../../ui/CheckboxMark';
+import {FirstLineAligner} from '../../ui/FirstLineAligner';
 import {Touchable} from '../../ui/Touchable';
 import {CountryTags} from './CountryTags';
 
@@ -26,7 +27,9 @@ export const WishCard = memo(
           aria-checked={item.done}
           onPress={() => onToggle(item)}
           style={styles.checkbox}>
-          <CheckboxMark isChecked={item.done} />
+          <FirstLineAligner variant="subheading">
+            <CheckboxMark isChecked={item.done} />
+          </FirstLineAligner>
         </Touchable>
         <Touchable
           onPress={() => navigation.navigate('WishEditor', {wishId: item.id})}
@@ -38,7 +41,8 @@ export const WishCard = memo(
             {item.title}
           </AppText>
           {item.note !== null && (
-            <AppText variant="caption" color="textMuted" numberOfLines={2}>
+            // A caption would take the direction of the locale, and a note keeps its own.
+            <AppText color="textMuted" numberOfLines={2}>
               {item.note}
             </AppText>
           )}

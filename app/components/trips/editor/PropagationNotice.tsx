@@ -16,6 +16,7 @@ import {useLocale} from '../../../providers/LocaleProvider';
 import {getCountryName} from '../../../services/reference/countries';
 import {SPACING} from '../../../styles/tokens';
 import {AppText} from '../../../ui/AppText';
+import {FirstLineAligner} from '../../../ui/FirstLineAligner';
 import {Icon} from '../../../ui/Icon';
 import {STATUS_ICONS} from '../../marks/statusIcons';
 import {useMarks} from '../../marks/useMarks';
@@ -51,7 +52,9 @@ export function PropagationNotice({
   }
   return (
     <View style={styles.notice}>
-      <Icon name={STATUS_ICONS.been} size={18} color="accentText" />
+      <FirstLineAligner variant="caption">
+        <Icon name={STATUS_ICONS.been} size={18} color="accentText" />
+      </FirstLineAligner>
       <AppText variant="caption" color="textMuted" style={styles.text}>
         {t(
           isUpcoming(draft, getToday())
