@@ -10,7 +10,7 @@ interface TabTitleProps {
   trailing?: ReactNode;
 }
 
-/** The large title of a tab. `trailing` wraps under it when both do not fit. */
+/** The large title of a tab. `trailing` wraps under it, at full width, when both do not fit. */
 export function TabTitle({
   title,
   subtitle,
@@ -28,7 +28,7 @@ export function TabTitle({
           </AppText>
         )}
       </View>
-      {trailing}
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </View>
   );
 }
@@ -38,10 +38,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: SPACING.sm,
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.md,
   },
-  texts: {maxWidth: '100%'},
+  // On a shared line, the much larger factor gives the free space to the texts.
+  texts: {flexGrow: 1000, maxWidth: '100%'},
+  trailing: {flexGrow: 1, maxWidth: '100%'},
 });
