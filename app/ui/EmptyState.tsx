@@ -1,6 +1,9 @@
 import type {ReactElement, ReactNode} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 
+import {useIsTextLarge} from '../hooks/useIsTextLarge';
+import {useTheme} from '../providers/ThemeProvider';
+import {createThemedStyles} from '../styles/createThemedStyles';
 import {SPACING} from '../styles/tokens';
 import {AppText} from './AppText';
 import type {IconName} from './Icon';
@@ -24,12 +27,21 @@ export function EmptyState({
   illustration,
   children,
 }: EmptyStateProps): ReactElement {
+  const {isDark} = useTheme();
+  const isTextLarge = useIsTextLarge();
+  const styles = useStyles();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}>
       {illustration ? (
-        <View aria-hidden style={styles.illustration}>
+        <View
+          aria-hidden
+          style={[
+            styles.illustration,
+            isTextLarge && styles.compact,
+            isDark && styles.outlined,
+          ]}>
           {illustration}
         </View>
       ) : (
@@ -46,7 +58,7 @@ export function EmptyState({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(colors => ({
   container: {
     flexGrow: 1,
     alignItems: 'center',
@@ -55,7 +67,11 @@ const styles = StyleSheet.create({
     paddingBottom: 64,
   },
   illustration: {width: 184, height: 184, overflow: 'hidden', borderRadius: 92},
+  // Leaves room for the first action under large text.
+  compact: {width: 112, height: 112},
+  // A dark theme's ocean matches the background.
+  outlined: {borderWidth: 1, borderColor: colors.border},
   title: {marginTop: SPACING.xl},
   message: {maxWidth: 300, marginTop: SPACING.sm},
   actions: {maxWidth: '100%', gap: SPACING.xs, marginTop: 20},
-});
+}));

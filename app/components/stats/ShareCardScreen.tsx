@@ -5,11 +5,11 @@ import {StyleSheet, View} from 'react-native';
 import type {ScreenProps} from '../../navigation/routes';
 import {SHADOWS, SPACING} from '../../styles/tokens';
 import {Button} from '../../ui/Button';
-import {Card} from '../../ui/Card';
 import {Screen} from '../../ui/Screen';
 import {ScreenFooter} from '../../ui/ScreenFooter';
 import {ScreenHeader} from '../../ui/ScreenHeader';
 import {useLayoutSize} from '../map/useLayoutSize';
+import {MapCard} from '../trips/MapCard';
 import {useShareCard} from './useShareCard';
 import {useYearReview} from './useYearReview';
 import {YearCard} from './YearCard';
@@ -37,11 +37,11 @@ export function ShareCardScreen({
     <Screen>
       <ScreenHeader isModal title={t('stats.review.shareCard')} />
       <View onLayout={handleLayout} style={styles.preview}>
-        <Card style={[styles.frame, {transform: [{scale}]}]}>
+        <MapCard style={[styles.frame, {transform: [{scale}]}]}>
           <View ref={posterRef} collapsable={false} style={POSTER_SIZE}>
             <YearCard review={review} isPoster />
           </View>
-        </Card>
+        </MapCard>
       </View>
       <ScreenFooter>
         <Button

@@ -4,11 +4,11 @@ import {StyleSheet, View} from 'react-native';
 
 import {SPACING} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
-import {Card} from '../../ui/Card';
 import type {MapFrame} from '../map/mapFrame';
 import {StaticMap} from '../map/StaticMap';
 import {ProgressFigure} from '../marks/ProgressFigure';
 import {useMarks, useWorldProgress} from '../marks/useMarks';
+import {MapCard} from '../trips/MapCard';
 
 const WORLD_FRAME: MapFrame = {kind: 'world'};
 
@@ -16,7 +16,7 @@ export function WorldCard(): ReactElement {
   const {t} = useTranslation();
   const {visitedCount, percentage, territoryCount} = useWorldProgress();
   return (
-    <Card>
+    <MapCard>
       <View style={styles.map}>
         <StaticMap frame={WORLD_FRAME} countryStatuses={useMarks('country')} />
       </View>
@@ -28,7 +28,7 @@ export function WorldCard(): ReactElement {
           </AppText>
         )}
       </View>
-    </Card>
+    </MapCard>
   );
 }
 

@@ -18,6 +18,7 @@ import {ScreenScrollView} from '../../ui/ScreenScrollView';
 import {SectionHeader} from '../../ui/SectionHeader';
 import {useRequirePro} from '../paywall/useRequirePro';
 import {CountryChips} from '../trips/CountryChips';
+import {MapCard} from '../trips/MapCard';
 import {useYearReview} from './useYearReview';
 import {YearCard} from './YearCard';
 
@@ -46,9 +47,9 @@ export function YearInReviewScreen({
         ))}
       </ChipRow>
       <ScreenScrollView contentStyle={styles.content}>
-        <Card>
+        <MapCard>
           <YearCard review={review} />
-        </Card>
+        </MapCard>
         {longestTrip && (
           <Card style={styles.longestTrip}>
             <ListRow
