@@ -1,13 +1,14 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
+import {useIsTextLarge} from '../../hooks/useIsTextLarge';
 import {createThemedStyles} from '../../styles/createThemedStyles';
 import {RADIUS, SHADOWS, SPACING} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
 import type {IconName} from '../../ui/Icon';
 import {IconTile} from '../../ui/IconTile';
 import {Touchable} from '../../ui/Touchable';
-import {useGridCellStyle} from './useGridCellStyle';
+import {useGridCellStyle, useIsSingleColumn} from './useGridCellStyle';
 
 interface StatTileProps {
   icon: IconName;
@@ -25,23 +26,33 @@ export function StatTile({
   onPress,
 }: StatTileProps): ReactElement {
   const styles = useStyles();
-  return (
-    <Touchable
-      aria-label={[label, value, detail].filter(Boolean).join(', ')}
-      onPress={onPress}
-      style={[styles.tile, useGridCellStyle()]}>
-      <View style={styles.figure}>
-        <IconTile icon={icon} size={32} />
-        <AppText variant="heading" style={styles.value}>
-          {value}
-        </AppText>
-      </View>
+  const isSingleColumn = useIsSingleColumn();
+  const isTextLarge = useIsTextLarge();
+  const isInline = isSingleColumn && !isTextLarge;
+  const labels = (
+    <>
       <AppText variant="captionStrong">{label}</AppText>
       {Boolean(detail) && (
         <AppText variant="caption" color="textMuted">
           {detail}
         </AppText>
       )}
+    </>
+  );
+
+  return (
+    <Touchable
+      aria-label={[label, value, detail].filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={[styles.tile, useGridCellStyle()]}>
+      <View style={[styles.figure, !isInline && styles.stackedFigure]}>
+        <IconTile icon={icon} size={32} />
+        {isInline && <View style={styles.fill}>{labels}</View>}
+        <AppText variant="heading" style={!isInline && styles.fill}>
+          {value}
+        </AppText>
+      </View>
+      {!isInline && labels}
     </Touchable>
   );
 }
@@ -53,11 +64,7 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
     boxShadow: SHADOWS.card,
   },
-  figure: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    marginBottom: SPACING.sm,
-  },
-  value: {flex: 1},
+  figure: {flexDirection: 'row', alignItems: 'center', gap: 10},
+  stackedFigure: {marginBottom: SPACING.sm},
+  fill: {flex: 1},
 }));

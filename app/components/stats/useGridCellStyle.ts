@@ -5,11 +5,14 @@ import {useIsTextLarge} from '../../hooks/useIsTextLarge';
 /** The window width, in points of unscaled text, that two columns of labels need. */
 const TWO_COLUMN_MIN_WIDTH = 340;
 
-/** Returns the style of a cell in a wrapping row: two columns, or one on a narrow phone or with large text. */
+/** Returns true on a narrow phone or with large text. */
+export function useIsSingleColumn(): boolean {
+  return useIsTextLarge(TWO_COLUMN_MIN_WIDTH);
+}
+
+/** Returns the style of a cell in a wrapping row of one or two columns. */
 export function useGridCellStyle(): ViewStyle {
-  return useIsTextLarge(TWO_COLUMN_MIN_WIDTH)
-    ? styles.fullWidth
-    : styles.halfWidth;
+  return useIsSingleColumn() ? styles.fullWidth : styles.halfWidth;
 }
 
 const styles = StyleSheet.create({
