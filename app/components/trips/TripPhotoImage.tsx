@@ -64,7 +64,7 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    padding: SPACING.sm,
+    padding: SPACING.xl,
     backgroundColor: colors.surfaceMuted,
   },
 }));

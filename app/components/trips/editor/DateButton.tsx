@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {StyleProp, ViewStyle} from 'react-native';
 
 import type {CalendarDate} from '../../../domain/userData';
 import {useFormatters} from '../../../providers/LocaleProvider';
@@ -13,6 +14,7 @@ interface DateButtonProps {
   date: CalendarDate;
   isInvalid: boolean;
   onPress: () => void;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function DateButton({
@@ -20,6 +22,7 @@ export function DateButton({
   date,
   isInvalid,
   onPress,
+  style,
 }: DateButtonProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
@@ -28,7 +31,7 @@ export function DateButton({
     <Touchable
       aria-label={[label, formattedDate].join(t('common.listSeparator'))}
       onPress={onPress}
-      style={[styles.button, isInvalid && styles.invalid]}>
+      style={[styles.button, isInvalid && styles.invalid, style]}>
       <AppText variant="caption" color="textMuted">
         {label}
       </AppText>
@@ -41,7 +44,6 @@ export function DateButton({
 
 const useStyles = createThemedStyles(colors => ({
   button: {
-    flex: 1,
     paddingHorizontal: 14,
     paddingVertical: 10,
     borderWidth: 1.5,

@@ -5,6 +5,7 @@ import {Keyboard, StyleSheet, View} from 'react-native';
 import {countDays} from '../../../domain/dates';
 import {isOrderedRange} from '../../../domain/trips';
 import type {CalendarDate, DateRange} from '../../../domain/userData';
+import {useIsTextLarge} from '../../../hooks/useIsTextLarge';
 import {useServices} from '../../../providers/ServicesContext';
 import {SPACING} from '../../../styles/tokens';
 import {FieldError} from '../../../ui/FieldError';
@@ -31,6 +32,7 @@ export function DatesField({
 }: DatesFieldProps): ReactElement {
   const {t} = useTranslation();
   const {DatePicker} = useServices();
+  const isTextLarge = useIsTextLarge();
   const [openBound, setOpenBound] = useState<Bound | null>(null);
   const [isEndDateSet, setIsEndDateSet] = useState(!isNewTrip);
   const error = errors.startDate ?? errors.endDate;
@@ -63,12 +65,13 @@ export function DatesField({
             : undefined
         }
       />
-      <View style={styles.buttons}>
+      <View style={isTextLarge ? styles.column : styles.row}>
         {BOUNDS.map(bound => (
           <DateButton
             key={bound}
             label={t(`trips.editor.${bound}`)}
             date={dateRange[bound]}
+            style={!isTextLarge && styles.rowButton}
             isInvalid={errors[bound] !== undefined}
             onPress={() => openPicker(bound)}
           />
@@ -88,5 +91,7 @@ export function DatesField({
 }
 
 const styles = StyleSheet.create({
-  buttons: {flexDirection: 'row', gap: SPACING.sm},
+  row: {flexDirection: 'row', gap: SPACING.sm},
+  rowButton: {flex: 1},
+  column: {gap: SPACING.sm},
 });

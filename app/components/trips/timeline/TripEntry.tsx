@@ -3,6 +3,7 @@ import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import type {TripSummary} from '../../../domain/trips';
+import {useIsTextLarge} from '../../../hooks/useIsTextLarge';
 import {RADIUS, SPACING} from '../../../styles/tokens';
 import {AppText} from '../../../ui/AppText';
 import {Card} from '../../../ui/Card';
@@ -15,6 +16,8 @@ import {useDescribeDates} from '../useDescribeDates';
 import {useTripLabel} from '../useTripLabel';
 import {TimelineNode} from './TimelineNode';
 
+const THUMBNAIL_SIZE = 72;
+
 interface TripEntryProps {
   trip: TripSummary;
 }
@@ -24,21 +27,22 @@ export const TripEntry = memo(function TripEntryView({
 }: TripEntryProps): ReactElement {
   const navigation = useNavigation();
   const describeDates = useDescribeDates();
+  const isTextLarge = useIsTextLarge();
   const label = useTripLabel(trip);
   return (
     <TimelineNode variant="trip">
       <Touchable
         aria-label={label}
         onPress={() => navigation.navigate('TripDetail', {tripId: trip.id})}>
-        <Card style={styles.card}>
-          <View style={styles.thumbnail}>
+        <Card style={isTextLarge ? styles.stackedCard : styles.card}>
+          <View style={[styles.thumbnail, !isTextLarge && styles.square]}>
             {trip.coverUri ? (
               <TripPhotoImage localUri={trip.coverUri} />
             ) : (
               <TripMap countryIso2s={trip.countryIso2s} />
             )}
           </View>
-          <View style={styles.texts}>
+          <View style={isTextLarge ? styles.stackedTexts : styles.texts}>
             <AppText variant="bodyStrong" numberOfLines={2}>
               {trip.name}
             </AppText>
@@ -63,13 +67,15 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     padding: SPACING.sm,
   },
+  stackedCard: {padding: SPACING.sm},
   thumbnail: {
-    width: 72,
-    height: 72,
+    height: THUMBNAIL_SIZE,
     overflow: 'hidden',
     borderRadius: RADIUS.md,
   },
+  square: {width: THUMBNAIL_SIZE},
   texts: {flex: 1},
+  stackedTexts: {padding: SPACING.sm},
   badges: {
     flexDirection: 'row',
     flexWrap: 'wrap',
