@@ -23,12 +23,24 @@ const PRO_USER: OpenAppOptions = {profile: 'demo', isPro: true};
 
 async function openSettings(app: AppSession): Promise<void> {
   await tapByKey(app, 'topBar.settings');
-  await getByKey(app, 'backup.restoreFromFile').scrollIntoViewIfNeeded();
+  await getByKey(app, 'backup.title').evaluate(element =>
+    element.scrollIntoView({block: 'start'}),
+  );
 }
 
 async function openEmailScreen(app: AppSession): Promise<void> {
   await tapByKey(app, 'topBar.settings');
   await tapByKey(app, 'backup.account.signIn');
+}
+
+async function requestCodeWithFault(
+  app: AppSession,
+  fault: 'timeout' | '500',
+): Promise<void> {
+  await openEmailScreen(app);
+  app.backupServer.setFault(fault);
+  await getByKey(app, 'backup.email.label').fill(TEST_EMAIL);
+  await tapByKey(app, 'backup.email.send');
 }
 
 async function openCodeScreen(app: AppSession): Promise<void> {
@@ -74,6 +86,19 @@ export const scenarios: Scenario[] = [
       await openEmailScreen(app);
       await getByKey(app, 'backup.email.label').fill('traveller@example');
       await tapByKey(app, 'backup.email.send');
+    },
+  },
+  {
+    name: 'email-sending',
+    options: PRO_USER,
+    prepare: app => requestCodeWithFault(app, 'timeout'),
+  },
+  {
+    name: 'email-server-error',
+    options: {isPro: true},
+    async prepare(app) {
+      await requestCodeWithFault(app, '500');
+      await getByKey(app, 'backup.failure.serverError').waitFor();
     },
   },
   {
@@ -186,6 +211,11 @@ export const scenarios: Scenario[] = [
       await getByKey(app, 'backup.comparison.title').waitFor();
     },
   },
+  createSignedInScenario(
+    'no-backup',
+    'backup.restore',
+    'backup.failure.noBackup',
+  ),
   createSignedInScenario(
     'delete-account',
     'backup.account.delete',

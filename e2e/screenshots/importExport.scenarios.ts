@@ -4,6 +4,7 @@ import {
 } from '../../dev/testing/importSamples';
 import {createSolidImage} from '../../dev/testing/nodeImages';
 import type {AppSession} from '../harness/openApp';
+import {openSettings} from '../harness/settingsSteps';
 import type {Scenario} from './scenario';
 
 const LIST = `Italy, Spain, Morocco
@@ -33,11 +34,15 @@ async function openImport(app: AppSession): Promise<void> {
   await tap(page.getByRole('button', {name: app.t('trips.empty.import')}));
 }
 
-async function previewText(app: AppSession, text: string): Promise<void> {
+async function enterText(app: AppSession, text: string): Promise<void> {
   await openImport(app);
   await app.page
     .getByRole('textbox', {name: app.t('importExport.input.label')})
     .fill(text);
+}
+
+async function previewText(app: AppSession, text: string): Promise<void> {
+  await enterText(app, text);
   await app.tap(
     app.page.getByRole('button', {name: app.t('importExport.input.preview')}),
   );
@@ -46,6 +51,10 @@ async function previewText(app: AppSession, text: string): Promise<void> {
 async function previewList(app: AppSession): Promise<void> {
   await previewText(app, LIST);
   await app.page.getByText(app.t('importExport.preview.mapCaption')).waitFor();
+}
+
+function applyImport({page, t, tap}: AppSession): Promise<void> {
+  return tap(page.getByRole('button', {name: t('importExport.preview.apply')}));
 }
 
 async function previewFile(
@@ -76,6 +85,7 @@ async function scrollDown({page}: AppSession, distance: number): Promise<void> {
 
 export const scenarios: Scenario[] = [
   {name: 'input', prepare: openImport},
+  {name: 'input-filled', prepare: app => enterText(app, LIST)},
   {
     name: 'progress',
     async prepare(app) {
@@ -155,16 +165,37 @@ export const scenarios: Scenario[] = [
       ),
   },
   {
+    name: 'saving',
+    async prepare(app) {
+      await previewList(app);
+      await app.setSwitches({isDatabasePaused: true});
+      await applyImport(app);
+      await app.page.getByText(app.t('importExport.progress.saving')).waitFor();
+    },
+  },
+  {
+    name: 'save-failed',
+    async prepare(app) {
+      await previewList(app);
+      await app.setSwitches({databaseFailure: 'write'});
+      await applyImport(app);
+      await app.page
+        .getByText(app.t('importExport.errors.diskFull.message'))
+        .waitFor();
+    },
+  },
+  {
     name: 'result',
     async prepare(app) {
       await previewList(app);
-      await app.tap(
-        app.page.getByRole('button', {
-          name: app.t('importExport.preview.apply'),
-        }),
-      );
+      await applyImport(app);
       await app.page.getByText(app.t('importExport.result.title')).waitFor();
     },
+  },
+  {
+    name: 'empty-file',
+    prepare: app =>
+      previewFile(app, '\n', app.t('importExport.errors.empty.title')),
   },
   {
     name: 'not-utf8',
@@ -192,5 +223,13 @@ export const scenarios: Scenario[] = [
         createZipFile({'xl/workbook.xml': ''}),
         app.t('importExport.errors.spreadsheetFile.title'),
       ),
+  },
+  {
+    name: 'export-empty',
+    async prepare(app) {
+      await openSettings(app);
+      await app.tap(app.page.getByText(app.t('importExport.rows.trips')));
+      await app.page.getByText(app.t('importExport.rows.noTrips')).waitFor();
+    },
   },
 ];
