@@ -1,13 +1,17 @@
 import type {ParseKeys} from 'i18next';
 import type {Locator} from 'playwright-core';
 
+import {RIGHT_TO_LEFT_MARK} from '../../app/domain/locales';
 import {TEST_EMAIL} from '../../dev/testing/backupDevice';
 import type {AppSession} from './openApp';
 
 /** Returns the last visible element whose text or label is the translation of `key`. */
 export function getByKey({page, t}: AppSession, key: ParseKeys): Locator {
+  // `AppText` starts a right-to-left caption with a direction mark.
+  const markedText = RIGHT_TO_LEFT_MARK + t(key);
   return page
     .getByText(t(key), {exact: true})
+    .or(page.getByText(markedText, {exact: true}))
     .or(page.getByLabel(t(key), {exact: true}))
     .filter({visible: true})
     .last();
