@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
+import {useIsTextLarge} from '../../hooks/useIsTextLarge';
 import {useSaveOperation} from '../../hooks/useSaveOperation';
 import {useSetting, useUpdateSettings} from '../../hooks/useSettings';
 import {useConfirmation} from '../../providers/ConfirmationProvider';
@@ -27,6 +28,8 @@ export function AccountCard({email}: AccountCardProps): ReactElement {
   const {colors} = useTheme();
   const context = useBackupContext();
   const isEmailHidden = useSetting('backupAccountEmailHidden');
+  const shownEmail = isEmailHidden ? maskEmail(email) : email;
+  const isTextLarge = useIsTextLarge();
   const updateSettings = useUpdateSettings();
   const runSaveOperation = useSaveOperation();
   const requestConfirmation = useConfirmation();
@@ -69,7 +72,8 @@ export function AccountCard({email}: AccountCardProps): ReactElement {
       <View style={styles.emailRow}>
         <ListRow
           icon="account-circle-outline"
-          title={isEmailHidden ? maskEmail(email) : email}
+          // Large text would otherwise wrap the address in the middle of a word.
+          title={isTextLarge ? shownEmail.replace('@', '\n@') : shownEmail}
           subtitle={t('backup.account.signedIn')}
           style={styles.email}
         />

@@ -82,8 +82,14 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADIUS.md,
     backgroundColor: colors.surface,
   },
-  activeCell: {borderColor: colors.accent},
+  // The width marks the active cell when an error colours every border.
+  activeCell: {borderWidth: 2.5, borderColor: colors.accent},
   invalidCell: {borderColor: colors.danger},
-  // iOS sends no touches to a view whose opacity is below 0.01.
-  input: {position: 'absolute', inset: 0, opacity: 0.015},
+  // iOS sends no touches to a view whose opacity is below 0.01, so the cells' colour hides the remaining text.
+  input: {
+    position: 'absolute',
+    inset: 0,
+    opacity: 0.015,
+    color: colors.surface,
+  },
 }));

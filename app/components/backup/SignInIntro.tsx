@@ -1,7 +1,9 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
+import {isRightToLeft} from '../../domain/locales';
 import {useIsTextLarge} from '../../hooks/useIsTextLarge';
+import {useLocale} from '../../providers/LocaleProvider';
 import {createThemedStyles} from '../../styles/createThemedStyles';
 import {RADIUS, SHADOWS, SPACING} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
@@ -29,12 +31,15 @@ export function SignInIntro({
   const countryMarks = useMarks('country');
   // With large text, the map would push the field and its error out of view.
   const isMapShown = !useIsTextLarge();
+  // The map is never mirrored, and its left corner has no land for the badge to cover.
+  const isMirrored = isRightToLeft(useLocale());
   return (
     <View style={styles.container}>
       {isMapShown && (
         <Card style={styles.mapCard}>
           <StaticMap frame={WORLD_FRAME} countryStatuses={countryMarks} />
-          <View style={styles.badge}>
+          <View
+            style={[styles.badge, isMirrored ? styles.atEnd : styles.atStart]}>
             <Icon name={icon} size={24} color="accentText" />
           </View>
         </Card>
@@ -57,11 +62,12 @@ const useStyles = createThemedStyles(colors => ({
   },
   badge: {
     position: 'absolute',
-    start: SPACING.md,
     bottom: SPACING.md,
     padding: 10,
     borderRadius: RADIUS.md,
     backgroundColor: colors.surface,
     boxShadow: SHADOWS.floating,
   },
+  atStart: {start: SPACING.md},
+  atEnd: {end: SPACING.md},
 }));
