@@ -102,6 +102,13 @@ export const scenarios: Scenario[] = [
   },
   {name: 'preview', prepare: previewList},
   {
+    name: 'preview-questions',
+    async prepare(app) {
+      await previewList(app);
+      await scrollDown(app, 440);
+    },
+  },
+  {
     name: 'preview-rows',
     options: {data: {countries: {JP: 'been', CL: 'lived', IS: 'want'}}},
     async prepare(app) {

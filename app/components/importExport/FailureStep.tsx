@@ -37,7 +37,6 @@ export function FailureStep({
         gigabytes: MAX_ARCHIVE_GIGABYTES,
       })}>
       <Button
-        icon="file-outline"
         label={t('importExport.errors.chooseFile')}
         onPress={onChooseFile}
       />

@@ -8,15 +8,17 @@ import {MARK_KINDS} from '../../domain/userData';
 import {getCountries} from '../../services/reference/countries';
 import {RADIUS, SPACING} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
-import {Card} from '../../ui/Card';
-
 import {StaticMap} from '../map/StaticMap';
 import {ProgressFigure} from '../marks/ProgressFigure';
 import {useMarks} from '../marks/useMarks';
+import {MapCard} from '../trips/MapCard';
 import {joinDetails} from './placeLabels';
 
 /** More dots than this would cover the countries. */
 const MAX_CITY_DOT_COUNT = 100;
+
+/** Keeps a count and its noun on one line. */
+const NO_BREAK_SPACE = '\u00A0';
 
 interface ImportSummaryProps {
   changes: ImportPlan;
@@ -72,12 +74,16 @@ export const ImportSummary = memo(
     const countsText = joinDetails(
       counts.map(
         ([name, count]) =>
-          count > 0 && t(`importExport.counts.${name}`, {count}),
+          count > 0 &&
+          t(`importExport.counts.${name}`, {count}).replace(
+            / /g,
+            NO_BREAK_SPACE,
+          ),
       ),
     );
 
     return (
-      <Card>
+      <MapCard>
         <View style={styles.map}>
           <StaticMap
             frame={{kind: 'places', countryIso2s}}
@@ -96,7 +102,7 @@ export const ImportSummary = memo(
             {countsText || t('importExport.preview.nothingNew')}
           </AppText>
         </View>
-      </Card>
+      </MapCard>
     );
   },
 );

@@ -24,7 +24,9 @@ export function PreviewListRow({
   return useIsTextLarge(MIN_INLINE_WIDTH) ? (
     <ListRow
       {...rowProps}
-      subtitle={joinDetails([trailingText, subtitle, value])}
+      subtitle={[joinDetails([trailingText, subtitle]), value]
+        .filter(Boolean)
+        .join('\n')}
     />
   ) : (
     <ListRow

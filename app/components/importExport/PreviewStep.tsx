@@ -1,7 +1,7 @@
 import {FlashList} from '@shopify/flash-list';
 import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {
   getSelectedChanges,
@@ -15,7 +15,7 @@ import {SPACING} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
 import {Button} from '../../ui/Button';
 import {CardSegment} from '../../ui/CardSegment';
-import {Chip} from '../../ui/Chip';
+import {Divider} from '../../ui/Divider';
 import {ScreenFooter} from '../../ui/ScreenFooter';
 import {SectionHeader} from '../../ui/SectionHeader';
 import {DefaultStatusControl} from './DefaultStatusControl';
@@ -27,6 +27,7 @@ import {createPreviewItems, type PreviewItem} from './previewItems';
 import {ProgressStep} from './ProgressStep';
 import {QuestionRow} from './QuestionRow';
 import {QuestionSheet} from './QuestionSheet';
+import {QuestionsHeader} from './QuestionsHeader';
 import {useApplyImport} from './useApplyImport';
 import {useImportChoices} from './useImportChoices';
 
@@ -85,15 +86,10 @@ export function PreviewStep({
     if (item.type === 'header') {
       const title = t(`importExport.preview.sections.${item.key}`);
       return item.key === 'questions' && placeQuestions.length > 1 ? (
-        <SectionHeader
+        <QuestionsHeader
           title={title}
-          trailing={
-            <View style={styles.headerAction}>
-              <Chip
-                label={t('importExport.preview.useTopMatches')}
-                onPress={() => actions.acceptFirstCandidates(placeQuestions)}
-              />
-            </View>
+          onAcceptTopMatches={() =>
+            actions.acceptFirstCandidates(placeQuestions)
           }
         />
       ) : (
@@ -153,6 +149,7 @@ export function PreviewStep({
           </>
         }
       />
+      <Divider />
       <ScreenFooter>
         {unansweredQuestions.length > 0 && (
           <AppText variant="caption" color="textMuted" isCentered>
@@ -187,7 +184,6 @@ export function PreviewStep({
 }
 
 const styles = StyleSheet.create({
-  headerAction: {maxWidth: '55%'},
   content: {
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.xs,

@@ -1,13 +1,16 @@
 import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {ActivityIndicator, StyleSheet} from 'react-native';
 
 import {useServices} from '../../providers/ServicesContext';
 import {useTheme} from '../../providers/ThemeProvider';
 import {SPACING} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
 import {Button} from '../../ui/Button';
+import {Card} from '../../ui/Card';
 import {ProgressBar} from '../../ui/ProgressBar';
+import {ScreenFooter} from '../../ui/ScreenFooter';
+import {ScreenScrollView} from '../../ui/ScreenScrollView';
 
 interface ProgressStepProps {
   title: string;
@@ -28,24 +31,36 @@ export function ProgressStep({
   useEffect(() => device.keepScreenAwake(), [device]);
 
   return (
-    <View style={styles.container}>
-      {/* Extracting an archive reports no progress, so the bar alone would look stuck. */}
-      <ActivityIndicator aria-hidden size="large" color={colors.accent} />
-      <AppText role="heading" variant="heading" isCentered>
-        {title}
-      </AppText>
-      <ProgressBar fraction={fraction} accessibilityLabel={title} />
-      <Button variant="text" label={t('common.cancel')} onPress={onCancel} />
-    </View>
+    <>
+      <ScreenScrollView contentStyle={styles.content}>
+        <Card style={styles.card}>
+          {/* Extracting an archive reports no progress, so the bar alone would look stuck. */}
+          <ActivityIndicator aria-hidden size="large" color={colors.accent} />
+          <AppText role="heading" variant="heading" isCentered>
+            {title}
+          </AppText>
+          <ProgressBar fraction={fraction} accessibilityLabel={title} />
+          <AppText color="textMuted" isCentered>
+            {t('backup.progress.keepOpen')}
+          </AppText>
+        </Card>
+      </ScreenScrollView>
+      <ScreenFooter>
+        <Button
+          variant="secondary"
+          label={t('common.cancel')}
+          onPress={onCancel}
+        />
+      </ScreenFooter>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-    justifyContent: 'center',
+  content: {flexGrow: 1, justifyContent: 'center'},
+  card: {
     gap: SPACING.lg,
-    paddingHorizontal: SPACING.xxl + SPACING.lg,
-    paddingBottom: SPACING.xxl,
+    paddingHorizontal: SPACING.xl,
+    paddingVertical: SPACING.xxl,
   },
 });

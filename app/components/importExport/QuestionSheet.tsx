@@ -1,11 +1,13 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import {getPlaceKey, type Place} from '../../domain/import/gazetteer';
 import type {ImportChoices} from '../../domain/import/importChoices';
 import type {Question} from '../../domain/import/resolveSource';
 import {MARK_STATUSES, type MarkStatus} from '../../domain/userData';
 import {useLocale} from '../../providers/LocaleProvider';
+import {createThemedStyles} from '../../styles/createThemedStyles';
 import {Flag} from '../../ui/Flag';
 import {Icon} from '../../ui/Icon';
 import {RowGroup} from '../../ui/RowGroup';
@@ -40,6 +42,7 @@ export function QuestionSheet({
 }: QuestionSheetProps): ReactElement {
   const {t} = useTranslation();
   const locale = useLocale();
+  const styles = useStyles();
   const isPlaceQuestion = question.type === 'place';
   const answer = (
     isPlaceQuestion ? choices.placeAnswers : choices.statusAnswers
@@ -88,7 +91,7 @@ export function QuestionSheet({
       title={question.text}
       subtitle={t(`importExport.question.${question.type}`)}
       onClose={onClose}>
-      <RowGroup>
+      <RowGroup style={styles.rows}>
         {options.map(({key, leading, isSelected, onSelect, ...rowProps}) => (
           <PreviewListRow
             key={key}
@@ -96,11 +99,13 @@ export function QuestionSheet({
             role="radio"
             aria-checked={isSelected}
             leading={
-              isSelected ? (
-                <Icon name="check-circle" size={28} color="accentText" />
-              ) : (
-                leading
-              )
+              <View style={styles.leading}>
+                {isSelected ? (
+                  <Icon name="check-circle" size={28} color="accentText" />
+                ) : (
+                  leading
+                )}
+              </View>
             }
             onPress={() => {
               onSelect();
@@ -112,3 +117,9 @@ export function QuestionSheet({
     </Sheet>
   );
 }
+
+const useStyles = createThemedStyles(colors => ({
+  rows: {backgroundColor: colors.background},
+  // A flag's width, which aligns the titles of rows with flags and rows with icons.
+  leading: {width: 28, alignItems: 'center'},
+}));
