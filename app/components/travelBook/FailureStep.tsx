@@ -27,7 +27,9 @@ export function FailureStep({
       icon="book-alert-outline"
       title={title}
       message={t(`travelBook.errors.${failureCode}.message`)}>
-      {canRetry && <Button label={t('common.retry')} onPress={onRetry} />}
+      {canRetry && (
+        <Button icon="refresh" label={t('common.retry')} onPress={onRetry} />
+      )}
       <Button
         variant={canRetry ? 'text' : 'primary'}
         label={t('travelBook.changeContents')}

@@ -17,6 +17,7 @@ import {useServices} from '../../providers/ServicesContext';
 import {SPACING} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
 import {Button} from '../../ui/Button';
+import {Divider} from '../../ui/Divider';
 import {ListRow} from '../../ui/ListRow';
 import {ProBadge} from '../../ui/ProBadge';
 import {RowGroup} from '../../ui/RowGroup';
@@ -80,7 +81,7 @@ export function OptionsStep({
           />
           {!isPro && (
             <ListRow
-              icon="watermark"
+              icon="water-off-outline"
               title={t('travelBook.removeWatermark')}
               subtitle={t('travelBook.watermarkNotice')}
               trailing={<ProBadge />}
@@ -89,6 +90,7 @@ export function OptionsStep({
           )}
         </RowGroup>
       </ScreenScrollView>
+      {isOverLimit && <Divider />}
       <ScreenFooter>
         {isOverLimit && (
           <AppText role="alert" variant="caption" color="danger" isCentered>

@@ -44,6 +44,7 @@ export function PreviewStep({
           variant="text"
           label={t('common.edit')}
           onPress={onChangeContents}
+          style={styles.editButton}
         />
       </View>
       {book.missingPhotoCount > 0 && (
@@ -94,7 +95,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingStart: SPACING.lg,
   },
-  status: {flex: 1},
+  status: {flex: 1, paddingVertical: SPACING.sm},
+  editButton: {paddingHorizontal: SPACING.lg},
   notice: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm},
   viewer: {flex: 1, paddingHorizontal: SPACING.md, paddingTop: SPACING.md},
 });

@@ -3,7 +3,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {TripSummary} from '../../domain/trips';
+import {Divider} from '../../ui/Divider';
+import {Flag} from '../../ui/Flag';
 import {Icon} from '../../ui/Icon';
+import {IconTile} from '../../ui/IconTile';
 import {ListRow} from '../../ui/ListRow';
 import {ListSheet} from '../../ui/ListSheet';
 import {useDescribeDates} from '../trips/useDescribeDates';
@@ -30,6 +33,13 @@ export function TripPickerSheet({
       <ListRow
         role="radio"
         aria-checked={isSelected}
+        leading={
+          trip.countryIso2s.length > 0 ? (
+            <Flag iso2={trip.countryIso2s[0]} />
+          ) : (
+            <IconTile icon="bag-suitcase-outline" size={28} />
+          )
+        }
         title={trip.name}
         subtitle={describeDates(trip)}
         trailing={isSelected && <Icon name="check" color="accentText" />}
@@ -44,6 +54,7 @@ export function TripPickerSheet({
         data={trips}
         keyExtractor={trip => trip.id}
         renderItem={renderRow}
+        ItemSeparatorComponent={Divider}
       />
     </ListSheet>
   );
