@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingStart: SPACING.lg,
   },
-  status: {flex: 1, paddingVertical: SPACING.sm},
+  status: {flex: 1, paddingVertical: SPACING.xs},
   editButton: {paddingHorizontal: SPACING.lg},
   notice: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm},
   viewer: {flex: 1, paddingHorizontal: SPACING.md, paddingTop: SPACING.md},
