@@ -61,7 +61,7 @@ export function InputStep({
           trailing={
             isPickingFile && (
               <ActivityIndicator
-                aria-label={t('common.loading')}
+                accessibilityLabel={t('common.loading')}
                 color={colors.accent}
               />
             )

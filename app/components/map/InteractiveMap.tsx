@@ -114,8 +114,12 @@ export function InteractiveMap({
           role="img"
           aria-label={t('map.label')}
           accessibilityHint={t('map.hint')}
-          accessibilityActions={[{name: 'activate'}]}
+          accessibilityActions={[
+            {name: 'activate', label: t('map.checklist.title')},
+          ]}
           onAccessibilityAction={openChecklist}
+          // VoiceOver's double tap does not perform the `activate` action.
+          onAccessibilityTap={openChecklist}
           collapsable={false}
           style={styles.map}>
           <MapCanvas

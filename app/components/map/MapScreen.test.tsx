@@ -229,6 +229,16 @@ describe('controls', () => {
     ).toBeOnTheScreen();
   });
 
+  test("VoiceOver's double tap on the map opens the checklist", async () => {
+    await renderMap('FR');
+
+    fireEvent(screen.getByLabelText('World map'), 'accessibilityTap');
+
+    expect(
+      await screen.findByRole('heading', {name: 'Country checklist'}),
+    ).toBeOnTheScreen();
+  });
+
   test('the filter chips replace the hint of an empty map after the first mark', async () => {
     const {user, tapMap} = await renderMap('FR');
     const hint = screen.getByText('Tap a country to mark it');

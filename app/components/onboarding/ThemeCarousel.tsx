@@ -50,7 +50,7 @@ export function ThemeCarousel({
       <ScrollView
         horizontal
         role="radiogroup"
-        aria-label={t('settings.theme')}
+        accessibilityLabel={t('settings.theme')}
         showsHorizontalScrollIndicator={false}
         style={styles.scrollView}
         contentContainerStyle={styles.tiles}>

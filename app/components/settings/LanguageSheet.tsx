@@ -41,6 +41,7 @@ export function LanguageSheet({onClose}: LanguageSheetProps): ReactElement {
     <Sheet title={t('settings.language')} onClose={onClose}>
       <View
         role="radiogroup"
+        collapsable={false}
         aria-label={t('settings.language')}
         style={styles.grid}>
         {SORTED_LOCALES.map(locale => {

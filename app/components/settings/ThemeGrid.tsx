@@ -36,6 +36,7 @@ export function ThemeGrid(): ReactElement {
     <>
       <View
         role="radiogroup"
+        collapsable={false}
         aria-label={t('settings.theme')}
         style={styles.grid}>
         {themes.map(theme => (
