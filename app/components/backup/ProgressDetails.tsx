@@ -8,6 +8,7 @@ import {AppText} from '../../ui/AppText';
 import {ProgressBar} from '../../ui/ProgressBar';
 import {formatByteCount} from './formatByteCount';
 import type {ProgressStep} from './useOperationDialog';
+import {AnnouncedText} from '../../ui/AnnouncedText';
 
 interface ProgressDetailsProps {
   step: ProgressStep;
@@ -24,9 +25,9 @@ export function ProgressDetails({step}: ProgressDetailsProps): ReactElement {
       <View style={styles.container}>
         <View style={styles.spinnerRow}>
           <ActivityIndicator aria-hidden color={colors.accentText} />
-          <AppText variant="bodyStrong" aria-live="polite" style={styles.label}>
+          <AnnouncedText variant="bodyStrong" style={styles.label}>
             {label}
-          </AppText>
+          </AnnouncedText>
         </View>
       </View>
     );
@@ -34,9 +35,7 @@ export function ProgressDetails({step}: ProgressDetailsProps): ReactElement {
   return (
     <View style={styles.container}>
       <View style={styles.transferRow}>
-        <AppText variant="bodyStrong" aria-live="polite">
-          {label}
-        </AppText>
+        <AnnouncedText variant="bodyStrong">{label}</AnnouncedText>
         <AppText variant="caption" color="textMuted" style={styles.figures}>
           {t('backup.progress.transferred', {
             transferred: formatByteCount(t, step.transferredByteCount),

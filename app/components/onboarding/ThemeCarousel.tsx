@@ -12,7 +12,7 @@ import {MAX_NAME_FONT_SCALE} from '../settings/ThemePreview';
 import {ThemeTile} from '../settings/ThemeTile';
 import {useDynamicThemeNote} from '../settings/useDynamicThemeNote';
 import {useThemeChoices} from '../settings/useThemeChoices';
-import {ThemeNote} from './ThemeNote';
+import {AnnouncedText} from '../../ui/AnnouncedText';
 
 const TILE_WIDTH = 108;
 
@@ -69,7 +69,9 @@ export function ThemeCarousel({
             {t('onboarding.themeHint')}
           </AppText>
         ) : (
-          <ThemeNote message={note} />
+          <AnnouncedText variant="caption" color="textMuted">
+            {note}
+          </AnnouncedText>
         )}
       </View>
     </>

@@ -15,7 +15,6 @@ import type {TripSummary} from '../../domain/trips';
 import {useSetting} from '../../hooks/useSettings';
 import {useServices} from '../../providers/ServicesContext';
 import {SPACING} from '../../styles/tokens';
-import {AppText} from '../../ui/AppText';
 import {Button} from '../../ui/Button';
 import {Divider} from '../../ui/Divider';
 import {ListRow} from '../../ui/ListRow';
@@ -27,6 +26,7 @@ import {useRequirePro} from '../paywall/useRequirePro';
 import {BookCover} from './BookCover';
 import {LARGE_BOOK_PHOTO_COUNT} from './document/layOutBook';
 import {ScopePicker} from './ScopePicker';
+import {AnnouncedText} from '../../ui/AnnouncedText';
 
 interface OptionsStepProps {
   /** Every trip, newest first. */
@@ -93,12 +93,16 @@ export function OptionsStep({
       {isOverLimit && <Divider />}
       <ScreenFooter>
         {isOverLimit && (
-          <AppText role="alert" variant="caption" color="danger" isCentered>
+          <AnnouncedText
+            role="alert"
+            variant="caption"
+            color="danger"
+            isCentered>
             {t(`travelBook.limit.${summary.scope.kind}`, {
               tripLimit: MAX_BOOK_TRIP_COUNT,
               photoLimit: MAX_BOOK_PHOTO_COUNT,
             })}
-          </AppText>
+          </AnnouncedText>
         )}
         <Button
           label={t('travelBook.create')}

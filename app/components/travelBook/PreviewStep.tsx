@@ -13,6 +13,7 @@ import {ScreenFooter} from '../../ui/ScreenFooter';
 import {useRequirePro} from '../paywall/useRequirePro';
 import type {ExportedBook} from './exportBook';
 import {useShareBook} from './useShareBook';
+import {AnnouncedText} from '../../ui/AnnouncedText';
 
 interface PreviewStepProps {
   book: ExportedBook;
@@ -48,13 +49,13 @@ export function PreviewStep({
         />
       </View>
       {book.missingPhotoCount > 0 && (
-        <AppText
+        <AnnouncedText
           role="alert"
           variant="caption"
           color="danger"
           style={styles.notice}>
           {t('trips.photos.unreadable', {count: book.missingPhotoCount})}
-        </AppText>
+        </AnnouncedText>
       )}
       {hasViewerFailed ? (
         <EmptyState

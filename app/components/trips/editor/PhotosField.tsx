@@ -17,6 +17,7 @@ import {AddPhotosButton} from './AddPhotosButton';
 import {PhotoThumbnail} from './PhotoThumbnail';
 import type {PhotoPickerState} from './usePhotoPicker';
 import type {UpdateDraft} from './useTripDraft';
+import {AnnouncedText} from '../../../ui/AnnouncedText';
 
 interface PhotosFieldProps {
   photos: readonly StoredPhoto[];
@@ -70,12 +71,12 @@ export function PhotosField({
       <View style={styles.rows}>
         {progress ? (
           <View style={styles.progress}>
-            <AppText aria-live="polite" variant="captionStrong">
+            <AnnouncedText variant="captionStrong">
               {t('trips.photos.progress', {
                 position: progress.position,
                 total: progress.total,
               })}
-            </AppText>
+            </AnnouncedText>
             <ProgressBar fraction={progress.position / progress.total} />
           </View>
         ) : (

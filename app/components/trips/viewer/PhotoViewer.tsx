@@ -10,6 +10,7 @@ import {AppText} from '../../../ui/AppText';
 import {useLayoutSize} from '../../map/useLayoutSize';
 import {PhotoPager} from './PhotoPager';
 import {ViewerButton} from './ViewerButton';
+import {AnnouncedText} from '../../../ui/AnnouncedText';
 
 interface PhotoViewerProps {
   title: string;
@@ -63,8 +64,7 @@ export function PhotoViewer({
           isDisabled={index === 0}
           onPress={() => setIndex(index - 1)}
         />
-        <AppText
-          aria-live="polite"
+        <AnnouncedText
           variant="captionStrong"
           maxFontSizeMultiplier={1.4}
           style={styles.caption}>
@@ -72,7 +72,7 @@ export function PhotoViewer({
             position: index + 1,
             total: photos.length,
           })}
-        </AppText>
+        </AnnouncedText>
         <ViewerButton
           icon="chevron-right"
           label={t('trips.photos.next')}
