@@ -1,4 +1,3 @@
-import {useScrollToTop} from '@react-navigation/native';
 import {useMemo, useRef, useState, type ReactElement} from 'react';
 
 import type {City} from '../../domain/places';
@@ -8,6 +7,7 @@ import {usePlaceActions} from '../places/usePlaceActions';
 import {CitiesTitle} from './CitiesTitle';
 import {createGroupSection} from './createGroupSection';
 import {useCityGroups} from './useCityGroups';
+import {useTabScrollToTop} from '../../hooks/useTabScrollToTop';
 
 interface CityGroupListProps {
   cities: readonly City[];
@@ -15,7 +15,7 @@ interface CityGroupListProps {
 
 export function CityGroupList({cities}: CityGroupListProps): ReactElement {
   const listRef = useRef<CardListRef>(null);
-  useScrollToTop(listRef);
+  useTabScrollToTop(animated => listRef.current?.scrollToTop({animated}));
   const groups = useCityGroups(cities);
   const {actions, chooser} = usePlaceActions();
   const [collapsedIso2s, setCollapsedIso2s] = useState<readonly string[]>([]);

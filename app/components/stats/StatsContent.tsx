@@ -1,4 +1,4 @@
-import {useNavigation, useScrollToTop} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {useMemo, useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
@@ -15,6 +15,7 @@ import {FirstActionCard} from './FirstActionCard';
 import {StatTiles} from './StatTiles';
 import {useTravelHistory} from './useTravelHistory';
 import {WorldCard} from './WorldCard';
+import {useTabScrollToTop} from '../../hooks/useTabScrollToTop';
 
 interface StatsContentProps {
   trips: readonly TripSummary[];
@@ -38,7 +39,9 @@ export function StatsContent({
     [currentYear, history],
   );
   const {reviewYear} = tripStats;
-  useScrollToTop(scrollViewRef);
+  useTabScrollToTop(animated =>
+    scrollViewRef.current?.scrollTo({y: 0, animated}),
+  );
 
   return (
     <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>

@@ -1,6 +1,7 @@
 import {type ReactElement, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 
 import {
   FREE_PHOTO_LIMIT,
@@ -32,6 +33,7 @@ export function PhotosField({
 }: PhotosFieldProps): ReactElement {
   const {t} = useTranslation();
   const isPro = useSetting('isPro');
+  const isAnimated = !useReducedMotion();
   const listRef = useRef<FlatList<StoredPhoto>>(null);
   const {progress} = picker;
   const photoCount = photos.length;
@@ -48,12 +50,15 @@ export function PhotosField({
     updateDraft(draft => ({
       photos: [photo, ...draft.photos.filter(other => other !== photo)],
     }));
-    listRef.current?.scrollToOffset({offset: 0});
+    listRef.current?.scrollToOffset({offset: 0, animated: isAnimated});
   }
 
   function revealAddedPhoto(contentWidth: number): void {
     if (photoCount > previousCountRef.current) {
-      listRef.current?.scrollToOffset({offset: contentWidth});
+      listRef.current?.scrollToOffset({
+        offset: contentWidth,
+        animated: isAnimated,
+      });
     }
     previousCountRef.current = photoCount;
   }
