@@ -11,8 +11,8 @@ import {AppText} from '../../ui/AppText';
 import {StaticMap} from '../map/StaticMap';
 import {ProgressFigure} from '../marks/ProgressFigure';
 import {useMarks} from '../marks/useMarks';
-import {MapCard} from '../trips/MapCard';
 import {joinDetails} from './placeLabels';
+import {MapCard} from '../../ui/MapCard';
 
 /** More dots than this would cover the countries. */
 const MAX_CITY_DOT_COUNT = 100;

@@ -8,8 +8,8 @@ import type {Theme} from '../../styles/theme';
 import {RADIUS, SHADOWS, SPACING} from '../../styles/tokens';
 import {StaticMap} from '../map/StaticMap';
 import {useLayoutSize} from '../map/useLayoutSize';
-import {StatusBarScrim} from '../trips/detail/StatusBarScrim';
 import {HERO_FRAME, PREVIEW_STATUSES} from './previewMap';
+import {StatusBarScrim} from '../../ui/StatusBarScrim';
 
 const MIN_MAP_HEIGHT = 108;
 

@@ -9,10 +9,10 @@ import {Screen} from '../../ui/Screen';
 import {ScreenFooter} from '../../ui/ScreenFooter';
 import {ScreenHeader} from '../../ui/ScreenHeader';
 import {useLayoutSize} from '../map/useLayoutSize';
-import {MapCard} from '../trips/MapCard';
 import {useShareCard} from './useShareCard';
 import {useYearReview} from './useYearReview';
 import {YearCard} from './YearCard';
+import {MapCard} from '../../ui/MapCard';
 
 /** The poster has this layout on every phone, and its preview is scaled to fit. */
 const POSTER_SIZE = {width: 360, height: 640};

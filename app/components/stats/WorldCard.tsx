@@ -8,7 +8,7 @@ import type {MapFrame} from '../map/mapFrame';
 import {StaticMap} from '../map/StaticMap';
 import {ProgressFigure} from '../marks/ProgressFigure';
 import {useMarks, useWorldProgress} from '../marks/useMarks';
-import {MapCard} from '../trips/MapCard';
+import {MapCard} from '../../ui/MapCard';
 
 const WORLD_FRAME: MapFrame = {kind: 'world'};
 

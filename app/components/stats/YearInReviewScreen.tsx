@@ -18,9 +18,9 @@ import {ScreenScrollView} from '../../ui/ScreenScrollView';
 import {SectionHeader} from '../../ui/SectionHeader';
 import {useRequirePro} from '../paywall/useRequirePro';
 import {CountryChips} from '../trips/CountryChips';
-import {MapCard} from '../trips/MapCard';
 import {useYearReview} from './useYearReview';
 import {YearCard} from './YearCard';
+import {MapCard} from '../../ui/MapCard';
 
 export function YearInReviewScreen({
   route,

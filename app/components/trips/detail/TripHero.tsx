@@ -5,7 +5,7 @@ import {DetailHero, HERO_EDGE_HEIGHT} from '../../../ui/DetailHero';
 import {TripMap} from '../TripMap';
 import {TripPhotoImage} from '../TripPhotoImage';
 import type {TripDetails} from '../useTripDetails';
-import {StatusBarScrim} from './StatusBarScrim';
+import {StatusBarScrim} from '../../../ui/StatusBarScrim';
 
 interface TripHeroProps {
   details: TripDetails;

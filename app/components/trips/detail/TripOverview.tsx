@@ -12,11 +12,11 @@ import {Icon} from '../../../ui/Icon';
 import {ListRow} from '../../../ui/ListRow';
 import {SectionHeader} from '../../../ui/SectionHeader';
 import {CountryChips} from '../CountryChips';
-import {MapCard} from '../MapCard';
 import {TripMap} from '../TripMap';
 import {UpcomingBadge} from '../UpcomingBadge';
 import {useDescribeDates} from '../useDescribeDates';
 import type {TripDetails} from '../useTripDetails';
+import {MapCard} from '../../../ui/MapCard';
 
 interface TripOverviewProps {
   details: TripDetails;

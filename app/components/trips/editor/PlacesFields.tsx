@@ -16,11 +16,11 @@ import {Chip} from '../../../ui/Chip';
 import {FieldLabel} from '../../../ui/FieldLabel';
 import {Icon} from '../../../ui/Icon';
 import {CountriesField} from '../../countryPicker/CountriesField';
-import {MapCard} from '../MapCard';
 import {TripMap} from '../TripMap';
 import {CityPickerSheet} from './CityPickerSheet';
 import {PropagationNotice} from './PropagationNotice';
 import type {UpdateDraft} from './useTripDraft';
+import {MapCard} from '../../../ui/MapCard';
 
 interface PlacesFieldsProps {
   draft: TripDraft;

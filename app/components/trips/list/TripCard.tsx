@@ -9,12 +9,12 @@ import {AppText} from '../../../ui/AppText';
 import {Touchable} from '../../../ui/Touchable';
 import {Badge} from '../Badge';
 import {FlagRow} from '../FlagRow';
-import {MapCard} from '../MapCard';
 import {TripPhotoImage} from '../TripPhotoImage';
 import {UpcomingBadge} from '../UpcomingBadge';
 import {useDescribeDates} from '../useDescribeDates';
 import {useTripLabel} from '../useTripLabel';
 import {MapCover} from './MapCover';
+import {MapCard} from '../../../ui/MapCard';
 
 interface TripCardProps {
   trip: TripSummary;

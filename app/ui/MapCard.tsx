@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import type {ViewProps} from 'react-native';
 
-import {useTheme} from '../../providers/ThemeProvider';
-import {createThemedStyles} from '../../styles/createThemedStyles';
-import {Card} from '../../ui/Card';
+import {useTheme} from '../providers/ThemeProvider';
+import {createThemedStyles} from '../styles/createThemedStyles';
+import {Card} from './Card';
 
 /** A card that a map may fill to its edge. A dark theme outlines it, since its ocean matches the background. */
 export function MapCard({style, ...viewProps}: ViewProps): ReactElement {

@@ -3,9 +3,9 @@ import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 
-import {useTheme} from '../../../providers/ThemeProvider';
+import {useTheme} from '../providers/ThemeProvider';
 
-/** Fades the top of a photo to the theme's background, so that the status bar stays legible. */
+/** Fades the top of a photo or a map to the theme's background, so that the status bar stays legible. */
 export function StatusBarScrim(): ReactElement {
   const {colors} = useTheme();
   const {top} = useSafeAreaInsets();
