@@ -8,6 +8,7 @@ import {FIXED_COLORS, RADIUS, SPACING} from '../styles/tokens';
 import {AppText} from './AppText';
 import type {IconName} from './Icon';
 import {IconTile} from './IconTile';
+import {useIsTextLarge} from '../hooks/useIsTextLarge';
 
 interface DialogProps {
   title: string;
@@ -27,6 +28,7 @@ export function Dialog({
   children,
 }: DialogProps): ReactElement {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const isMotionReduced = useReducedMotion();
   // An open dialog can change from progress to a question, which moves no screen reader focus.
   useAnnouncement(title);
@@ -46,10 +48,15 @@ export function Dialog({
           style={styles.dialog}>
           <ScrollView
             alwaysBounceVertical={false}
+            persistentScrollbar
             contentContainerStyle={styles.content}>
             <View style={styles.heading}>
-              {icon && <IconTile icon={icon} size={56} />}
-              <AppText role="heading" variant="heading" isCentered>
+              {icon && !isTextLarge && <IconTile icon={icon} size={56} />}
+              <AppText
+                role="heading"
+                variant="heading"
+                maxFontSizeMultiplier={1.5}
+                isCentered>
                 {title}
               </AppText>
               {Boolean(message) && (
@@ -79,6 +86,8 @@ const useStyles = createThemedStyles(colors => ({
     maxWidth: 360,
     maxHeight: '90%',
     overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: RADIUS.xl,
     backgroundColor: colors.surface,
   },

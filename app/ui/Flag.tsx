@@ -58,6 +58,6 @@ const useStyles = createThemedStyles(colors => ({
     inset: 0,
     borderWidth: 1,
     borderColor: colors.text,
-    opacity: 0.1,
+    opacity: 0.16,
   },
 }));

@@ -18,12 +18,13 @@ export interface TouchableProps extends Omit<
   longPressAction?: {label: string; onLongPress: () => void};
 }
 
-/** A button, unless `role` says otherwise, that dims while it is pressed or disabled. */
+/** A button, unless `role` says otherwise, that dims while it is pressed, or disabled and not busy. */
 export function Touchable({
   style,
   longPressAction,
   ...pressableProps
 }: TouchableProps): ReactElement {
+  const isDimmed = pressableProps.disabled && !pressableProps['aria-busy'];
   return (
     <Pressable
       role="button"
@@ -36,7 +37,7 @@ export function Touchable({
       style={({pressed}) => [
         style,
         pressed && styles.pressed,
-        pressableProps.disabled && styles.disabled,
+        isDimmed && styles.disabled,
       ]}
     />
   );
