@@ -7,9 +7,13 @@ import {MIN_TOUCH_SIZE, RADIUS, SPACING} from '../styles/tokens';
 import {AppTextInput} from './AppTextInput';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
+import {useIsTextLarge} from '../hooks/useIsTextLarge';
+
+/** The window width that the longest labels need as a placeholder, at the default text size. */
+const MIN_WIDTH_FOR_LABEL = 350;
 
 interface SearchFieldProps {
-  /** The placeholder and the accessible name. */
+  /** The accessible name, and the placeholder where it fits. */
   label: string;
   value: string;
   onChangeText: (text: string) => void;
@@ -26,6 +30,7 @@ export function SearchField({
 }: SearchFieldProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge(MIN_WIDTH_FOR_LABEL);
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[styles.field, isFocused && styles.focused, style]}>
@@ -33,7 +38,7 @@ export function SearchField({
       <AppTextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={isTextLarge ? t('common.search') : label}
         value={value}
         onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}
