@@ -25,6 +25,9 @@ export const DEFAULT_LOCALE: Locale = 'en';
 /** An invisible character that makes the text after it run right to left. */
 export const RIGHT_TO_LEFT_MARK = '\u200f';
 
+/** An invisible character that keeps the punctuation before it in a left-to-right run. */
+export const LEFT_TO_RIGHT_MARK = '\u200e';
+
 export function isLocale(value: string): value is Locale {
   return LOCALES.some(locale => locale === value);
 }

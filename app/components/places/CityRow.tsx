@@ -5,7 +5,7 @@ import type {City} from '../../domain/places';
 import {useLocale} from '../../providers/LocaleProvider';
 import {getCountryName} from '../../services/reference/countries';
 import {createCityTarget} from '../marks/markTarget';
-import {describeCityLocation} from './describeCity';
+import {describeCityLocation, describeCityRegion} from './describeCity';
 import {PlaceRow} from './PlaceRow';
 import type {PlaceActions} from './usePlaceActions';
 
@@ -30,7 +30,7 @@ export const CityRow = memo(function CityRowView({
     <PlaceRow
       {...rowProps}
       target={createCityTarget(city)}
-      subtitle={city.admin1}
+      subtitle={describeCityRegion(city, locale)}
       location={location}
       detailLabel={
         hasChevron
