@@ -6,6 +6,7 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 
 import {CITY_IDS} from '../../../dev/profiles/demoProfile';
 import {renderTripsTab} from '../../../dev/testing/tripScreens';
@@ -80,6 +81,17 @@ test('the viewer stops at the last photo', async () => {
 
   expect(screen.getByText('Photo 3 of 3')).toBeVisible();
   expect(screen.getByRole('button', {name: 'Next photo'})).toBeDisabled();
+});
+
+test('the viewer announces the next photo', async () => {
+  const app = await renderDetail();
+  await app.pressButton('Photo 2 of 3');
+
+  await app.pressButton('Next photo');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Photo 3 of 3',
+  );
 });
 
 test('cancelling the confirmation keeps the trip', async () => {
