@@ -91,6 +91,13 @@ module.exports = {
     'import/resolver': {node: {extensions: ['.js', '.json', '.ts', '.tsx']}},
   },
   rules: {
+    'import/order': [
+      'error',
+      {
+        groups: ['builtin', 'external', 'parent', 'sibling'],
+        alphabetize: {order: 'asc', caseInsensitive: true},
+      },
+    ],
     'no-void': ['error', {allowAsStatement: true}],
   },
   overrides: [

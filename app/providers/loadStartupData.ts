@@ -6,8 +6,8 @@ import {MARK_KINDS} from '../domain/userData';
 import {createOnboardingQuery} from '../hooks/useOnboarding';
 import {createSettingsQuery} from '../hooks/useSettings';
 import {removeBackupTemporaryFiles} from '../services/backup/temporaryFiles';
-import type {Services} from '../services/platform/Services';
 import {startPhotoCleanup} from '../services/photos/photoFiles';
+import type {Services} from '../services/platform/Services';
 import {
   createReferenceDatabase,
   openUserDatabase,

@@ -3,12 +3,12 @@ import {Modal, ScrollView, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 
 import {useAnnouncement} from '../hooks/useAnnouncement';
+import {useIsTextLarge} from '../hooks/useIsTextLarge';
 import {createThemedStyles} from '../styles/createThemedStyles';
 import {FIXED_COLORS, RADIUS, SPACING} from '../styles/tokens';
 import {AppText} from './AppText';
 import type {IconName} from './Icon';
 import {IconTile} from './IconTile';
-import {useIsTextLarge} from '../hooks/useIsTextLarge';
 
 interface DialogProps {
   title: string;

@@ -2,12 +2,12 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
 
+import {useIsTextLarge} from '../hooks/useIsTextLarge';
 import {createThemedStyles} from '../styles/createThemedStyles';
 import {MIN_TOUCH_SIZE, RADIUS, SPACING} from '../styles/tokens';
 import {AppTextInput} from './AppTextInput';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
-import {useIsTextLarge} from '../hooks/useIsTextLarge';
 
 /** The window width that the longest labels need as a placeholder, at the default text size. */
 const MIN_WIDTH_FOR_LABEL = 350;

@@ -12,11 +12,11 @@ import {requestCode} from '../../app/services/api/accountRequests';
 import {createHttpClient} from '../../app/services/api/httpClient';
 import {signIn} from '../../app/services/backup/account';
 import type {BackupContext} from '../../app/services/backup/BackupContext';
-import type {BackupControl} from '../../app/services/backup/backUpToCloud';
 import {
   getBackupFailure,
   type BackupFailure,
 } from '../../app/services/backup/backupFailure';
+import type {BackupControl} from '../../app/services/backup/backUpToCloud';
 import type {RestoreControl} from '../../app/services/backup/restoreArchive';
 import {
   getPhotoPath,

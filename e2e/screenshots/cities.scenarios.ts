@@ -1,5 +1,5 @@
-import {CITY_IDS} from '../../dev/profiles/demoProfile';
 import type {Switches} from '../../dev/fakes/switches';
+import {CITY_IDS} from '../../dev/profiles/demoProfile';
 import {getPlaceRow, openCitiesTab} from '../harness/placeSteps';
 import type {Scenario} from './scenario';
 

@@ -1,5 +1,5 @@
-import type {AppSession, OpenAppOptions} from '../harness/openApp';
 import {getShapePosition, zoomIn} from '../harness/mapActions';
+import type {AppSession, OpenAppOptions} from '../harness/openApp';
 import type {Scenario} from './scenario';
 
 function createOptions(

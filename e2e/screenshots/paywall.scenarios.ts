@@ -1,5 +1,5 @@
-import type {Switches} from '../../dev/fakes/switches';
 import {FAKE_PRICE} from '../../dev/fakes/fakeBilling';
+import type {Switches} from '../../dev/fakes/switches';
 import type {AppSession} from '../harness/openApp';
 import {openSettings} from '../harness/settingsSteps';
 import type {Scenario} from './scenario';

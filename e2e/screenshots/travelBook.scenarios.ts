@@ -1,6 +1,6 @@
 import type {AppSession, OpenAppOptions} from '../harness/openApp';
-import type {Scenario} from './scenario';
 import {openSettings} from '../harness/settingsSteps';
+import type {Scenario} from './scenario';
 
 const DEMO: OpenAppOptions = {profile: 'demo'};
 const TRIP = {

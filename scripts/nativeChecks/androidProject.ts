@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 
 import {AndroidConfig, XML} from 'expo/config-plugins';
 
+import {listAndroidLibraryDirectories} from './nativeModules';
 import {
   APPLICATION_ID,
   type Checks,
@@ -9,7 +10,6 @@ import {
   NATIVE_LANGUAGE_TAGS,
   readText,
 } from './projectFiles';
-import {listAndroidLibraryDirectories} from './nativeModules';
 
 const MAIN_DIRECTORY = 'android/app/src/main';
 const GRADLE_PATH = 'android/app/build.gradle';

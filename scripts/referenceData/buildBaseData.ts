@@ -1,6 +1,6 @@
-import Database from 'better-sqlite3';
 import {rmSync} from 'node:fs';
 import path from 'node:path';
+import Database from 'better-sqlite3';
 import {LOCALES} from '../../app/domain/locales';
 import {encodeBookFonts} from './bookFonts';
 import {readCities} from './cities';

@@ -1,4 +1,3 @@
-import Database from 'better-sqlite3';
 import {
   mkdirSync,
   readFileSync,
@@ -7,7 +6,9 @@ import {
   writeFileSync,
 } from 'node:fs';
 import path from 'node:path';
+import Database from 'better-sqlite3';
 import {buildBaseData} from './buildBaseData';
+import {runBuildStep} from './buildStep';
 import {computeChecksum, computeInputChecksum} from './checksums';
 import {listFiles, PROJECT_DIRECTORY, readJson, writeJson} from './files';
 import {DEFAULT_UNESCO_EXPORT, readUnescoExport} from './unescoExport';
@@ -16,7 +17,6 @@ import {
   type SourceSite,
   writeUnescoSiteTable,
 } from './unescoSites';
-import {runBuildStep} from './buildStep';
 import {validateOutputSize, validateSites} from './validation';
 
 export {UnescoExportError} from './unescoExport';

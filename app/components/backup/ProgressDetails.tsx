@@ -4,11 +4,11 @@ import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
 import {useTheme} from '../../providers/ThemeProvider';
 import {SPACING} from '../../styles/tokens';
+import {AnnouncedText} from '../../ui/AnnouncedText';
 import {AppText} from '../../ui/AppText';
 import {ProgressBar} from '../../ui/ProgressBar';
 import {formatByteCount} from './formatByteCount';
 import type {ProgressStep} from './useOperationDialog';
-import {AnnouncedText} from '../../ui/AnnouncedText';
 
 interface ProgressDetailsProps {
   step: ProgressStep;

@@ -9,8 +9,8 @@ import {RADIUS, SHADOWS, SPACING} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
 import {Card} from '../../ui/Card';
 import {Icon, type IconName} from '../../ui/Icon';
-import {StaticMap} from '../map/StaticMap';
 import type {MapFrame} from '../map/mapFrame';
+import {StaticMap} from '../map/StaticMap';
 import {useMarks} from '../marks/useMarks';
 
 const WORLD_FRAME: MapFrame = {kind: 'world'};

@@ -1,13 +1,13 @@
 import {useMemo, useRef, useState, type ReactElement} from 'react';
 
 import type {City} from '../../domain/places';
+import {useTabScrollToTop} from '../../hooks/useTabScrollToTop';
 import {CardList, type CardListRef} from '../../ui/CardList';
 import {ADD_BUTTON_CLEARANCE} from '../../ui/FloatingAddButton';
 import {usePlaceActions} from '../places/usePlaceActions';
 import {CitiesTitle} from './CitiesTitle';
 import {createGroupSection} from './createGroupSection';
 import {useCityGroups} from './useCityGroups';
-import {useTabScrollToTop} from '../../hooks/useTabScrollToTop';
 
 interface CityGroupListProps {
   cities: readonly City[];

@@ -8,11 +8,11 @@ import {MARK_KINDS} from '../../domain/userData';
 import {getCountries} from '../../services/reference/countries';
 import {RADIUS, SPACING} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
+import {MapCard} from '../../ui/MapCard';
 import {StaticMap} from '../map/StaticMap';
 import {ProgressFigure} from '../marks/ProgressFigure';
 import {useMarks} from '../marks/useMarks';
 import {joinDetails} from './placeLabels';
-import {MapCard} from '../../ui/MapCard';
 
 /** More dots than this would cover the countries. */
 const MAX_CITY_DOT_COUNT = 100;

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 
 import type {ImportIssue} from '../../domain/import/importSource';
 import {Icon} from '../../ui/Icon';
-import {PreviewListRow} from './PreviewListRow';
 import {isIgnoredPart} from './previewItems';
+import {PreviewListRow} from './PreviewListRow';
 
 /** An unmatched line can be megabytes long. */
 const MAX_TEXT_LENGTH = 100;

@@ -26,8 +26,8 @@ import {PlannedTripRow} from './PlannedTripRow';
 import {createPreviewItems, type PreviewItem} from './previewItems';
 import {ProgressStep} from './ProgressStep';
 import {QuestionRow} from './QuestionRow';
-import {QuestionSheet} from './QuestionSheet';
 import {QuestionsHeader} from './QuestionsHeader';
+import {QuestionSheet} from './QuestionSheet';
 import {useApplyImport} from './useApplyImport';
 import {useImportChoices} from './useImportChoices';
 

@@ -17,8 +17,8 @@ import {SPACING} from '../../styles/tokens';
 import {getMapCenter, getOpeningCamera, getWorldCamera} from './cameraPresets';
 import {MapButtons} from './MapButtons';
 import {MapCanvas} from './MapCanvas';
-import {MapStatusSheet} from './MapStatusSheet';
 import type {StatusFilter} from './mapStatuses';
+import {MapStatusSheet} from './MapStatusSheet';
 import {useMapCamera} from './useMapCamera';
 import {useMapContent} from './useMapContent';
 

@@ -7,12 +7,12 @@ import {useTheme} from '../../providers/ThemeProvider';
 import type {Theme, ThemeId} from '../../styles/theme';
 import {SPACING} from '../../styles/tokens';
 import {TEXT_VARIANTS} from '../../styles/typography';
+import {AnnouncedText} from '../../ui/AnnouncedText';
 import {AppText} from '../../ui/AppText';
 import {MAX_NAME_FONT_SCALE} from '../settings/ThemePreview';
 import {ThemeTile} from '../settings/ThemeTile';
 import {useDynamicThemeNote} from '../settings/useDynamicThemeNote';
 import {useThemeChoices} from '../settings/useThemeChoices';
-import {AnnouncedText} from '../../ui/AnnouncedText';
 
 const TILE_WIDTH = 108;
 

@@ -6,10 +6,10 @@ import {ThemeContext} from '../../providers/ThemeProvider';
 import {createThemedStyles} from '../../styles/createThemedStyles';
 import type {Theme} from '../../styles/theme';
 import {RADIUS, SHADOWS, SPACING} from '../../styles/tokens';
+import {StatusBarScrim} from '../../ui/StatusBarScrim';
 import {StaticMap} from '../map/StaticMap';
 import {useLayoutSize} from '../map/useLayoutSize';
 import {HERO_FRAME, PREVIEW_STATUSES} from './previewMap';
-import {StatusBarScrim} from '../../ui/StatusBarScrim';
 
 const MIN_MAP_HEIGHT = 108;
 

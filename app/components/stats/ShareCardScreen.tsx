@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import type {ScreenProps} from '../../navigation/routes';
 import {SHADOWS, SPACING} from '../../styles/tokens';
 import {Button} from '../../ui/Button';
+import {MapCard} from '../../ui/MapCard';
 import {Screen} from '../../ui/Screen';
 import {ScreenFooter} from '../../ui/ScreenFooter';
 import {ScreenHeader} from '../../ui/ScreenHeader';
@@ -12,7 +13,6 @@ import {useLayoutSize} from '../map/useLayoutSize';
 import {useShareCard} from './useShareCard';
 import {useYearReview} from './useYearReview';
 import {YearCard} from './YearCard';
-import {MapCard} from '../../ui/MapCard';
 
 /** The poster has this layout on every phone, and its preview is scaled to fit. */
 const POSTER_SIZE = {width: 360, height: 640};

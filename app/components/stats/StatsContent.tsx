@@ -6,6 +6,7 @@ import {ScrollView, StyleSheet} from 'react-native';
 import {getToday, getYear} from '../../domain/dates';
 import type {TripSummary} from '../../domain/trips';
 import {computeTripStats} from '../../domain/tripStats';
+import {useTabScrollToTop} from '../../hooks/useTabScrollToTop';
 import type {CityCounts} from '../../services/storage/cityRepository';
 import {SPACING} from '../../styles/tokens';
 import {Button} from '../../ui/Button';
@@ -15,7 +16,6 @@ import {FirstActionCard} from './FirstActionCard';
 import {StatTiles} from './StatTiles';
 import {useTravelHistory} from './useTravelHistory';
 import {WorldCard} from './WorldCard';
-import {useTabScrollToTop} from '../../hooks/useTabScrollToTop';
 
 interface StatsContentProps {
   trips: readonly TripSummary[];

@@ -4,11 +4,11 @@ import {StyleSheet, View} from 'react-native';
 
 import {SPACING} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
+import {MapCard} from '../../ui/MapCard';
 import type {MapFrame} from '../map/mapFrame';
 import {StaticMap} from '../map/StaticMap';
 import {ProgressFigure} from '../marks/ProgressFigure';
 import {useMarks, useWorldProgress} from '../marks/useMarks';
-import {MapCard} from '../../ui/MapCard';
 
 const WORLD_FRAME: MapFrame = {kind: 'world'};
 

@@ -11,6 +11,7 @@ import {Card} from '../../ui/Card';
 import {Chip} from '../../ui/Chip';
 import {ChipRow} from '../../ui/ChipRow';
 import {ListRow} from '../../ui/ListRow';
+import {MapCard} from '../../ui/MapCard';
 import {Screen} from '../../ui/Screen';
 import {ScreenFooter} from '../../ui/ScreenFooter';
 import {ScreenHeader} from '../../ui/ScreenHeader';
@@ -20,7 +21,6 @@ import {useRequirePro} from '../paywall/useRequirePro';
 import {CountryChips} from '../trips/CountryChips';
 import {useYearReview} from './useYearReview';
 import {YearCard} from './YearCard';
-import {MapCard} from '../../ui/MapCard';
 
 export function YearInReviewScreen({
   route,

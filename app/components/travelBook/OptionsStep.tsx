@@ -15,6 +15,7 @@ import type {TripSummary} from '../../domain/trips';
 import {useSetting} from '../../hooks/useSettings';
 import {useServices} from '../../providers/ServicesContext';
 import {SPACING} from '../../styles/tokens';
+import {AnnouncedText} from '../../ui/AnnouncedText';
 import {Button} from '../../ui/Button';
 import {Divider} from '../../ui/Divider';
 import {ListRow} from '../../ui/ListRow';
@@ -26,7 +27,6 @@ import {useRequirePro} from '../paywall/useRequirePro';
 import {BookCover} from './BookCover';
 import {LARGE_BOOK_PHOTO_COUNT} from './document/layOutBook';
 import {ScopePicker} from './ScopePicker';
-import {AnnouncedText} from '../../ui/AnnouncedText';
 
 interface OptionsStepProps {
   /** Every trip, newest first. */

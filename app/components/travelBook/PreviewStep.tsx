@@ -6,6 +6,7 @@ import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useServices} from '../../providers/ServicesContext';
 import {useTheme} from '../../providers/ThemeProvider';
 import {SPACING} from '../../styles/tokens';
+import {AnnouncedText} from '../../ui/AnnouncedText';
 import {AppText} from '../../ui/AppText';
 import {Button} from '../../ui/Button';
 import {EmptyState} from '../../ui/EmptyState';
@@ -13,7 +14,6 @@ import {ScreenFooter} from '../../ui/ScreenFooter';
 import {useRequirePro} from '../paywall/useRequirePro';
 import type {ExportedBook} from './exportBook';
 import {useShareBook} from './useShareBook';
-import {AnnouncedText} from '../../ui/AnnouncedText';
 
 interface PreviewStepProps {
   book: ExportedBook;

@@ -1,3 +1,6 @@
+import {AxiosError} from 'axios';
+
+import {startFakeBackupServer} from '../../../dev/backupServer/startFakeBackupServer';
 import {
   catchFailure,
   createBackupDevice,
@@ -6,9 +9,6 @@ import {
   startTestServer,
   TEST_EMAIL,
 } from '../../../dev/testing/backupDevice';
-import {AxiosError} from 'axios';
-
-import {startFakeBackupServer} from '../../../dev/backupServer/startFakeBackupServer';
 import {addCleanupTask} from '../../../dev/testing/cleanupTasks';
 import {requestCode} from './accountRequests';
 import {fetchBackupMetadata} from './backupRequests';

@@ -2,10 +2,10 @@ import type {ReactElement} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {DetailHero, HERO_EDGE_HEIGHT} from '../../../ui/DetailHero';
+import {StatusBarScrim} from '../../../ui/StatusBarScrim';
 import {TripMap} from '../TripMap';
 import {TripPhotoImage} from '../TripPhotoImage';
 import type {TripDetails} from '../useTripDetails';
-import {StatusBarScrim} from '../../../ui/StatusBarScrim';
 
 interface TripHeroProps {
   details: TripDetails;

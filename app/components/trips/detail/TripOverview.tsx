@@ -10,13 +10,13 @@ import {Card} from '../../../ui/Card';
 import {Chip} from '../../../ui/Chip';
 import {Icon} from '../../../ui/Icon';
 import {ListRow} from '../../../ui/ListRow';
+import {MapCard} from '../../../ui/MapCard';
 import {SectionHeader} from '../../../ui/SectionHeader';
 import {CountryChips} from '../CountryChips';
 import {TripMap} from '../TripMap';
 import {UpcomingBadge} from '../UpcomingBadge';
 import {useDescribeDates} from '../useDescribeDates';
 import type {TripDetails} from '../useTripDetails';
-import {MapCard} from '../../../ui/MapCard';
 
 interface TripOverviewProps {
   details: TripDetails;

@@ -10,6 +10,7 @@ import {
 } from '../../../domain/trips';
 import {useSetting} from '../../../hooks/useSettings';
 import {SPACING} from '../../../styles/tokens';
+import {AnnouncedText} from '../../../ui/AnnouncedText';
 import {AppText} from '../../../ui/AppText';
 import {FieldError} from '../../../ui/FieldError';
 import {FieldLabel} from '../../../ui/FieldLabel';
@@ -18,7 +19,6 @@ import {AddPhotosButton} from './AddPhotosButton';
 import {PhotoThumbnail} from './PhotoThumbnail';
 import type {PhotoPickerState} from './usePhotoPicker';
 import type {UpdateDraft} from './useTripDraft';
-import {AnnouncedText} from '../../../ui/AnnouncedText';
 
 interface PhotosFieldProps {
   photos: readonly StoredPhoto[];

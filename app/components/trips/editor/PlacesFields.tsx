@@ -15,12 +15,12 @@ import {SPACING} from '../../../styles/tokens';
 import {Chip} from '../../../ui/Chip';
 import {FieldLabel} from '../../../ui/FieldLabel';
 import {Icon} from '../../../ui/Icon';
+import {MapCard} from '../../../ui/MapCard';
 import {CountriesField} from '../../countryPicker/CountriesField';
 import {TripMap} from '../TripMap';
 import {CityPickerSheet} from './CityPickerSheet';
 import {PropagationNotice} from './PropagationNotice';
 import type {UpdateDraft} from './useTripDraft';
-import {MapCard} from '../../../ui/MapCard';
 
 interface PlacesFieldsProps {
   draft: TripDraft;

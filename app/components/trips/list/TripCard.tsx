@@ -6,6 +6,7 @@ import type {TripSummary} from '../../../domain/trips';
 import {useFormatters} from '../../../providers/LocaleProvider';
 import {SPACING} from '../../../styles/tokens';
 import {AppText} from '../../../ui/AppText';
+import {MapCard} from '../../../ui/MapCard';
 import {Touchable} from '../../../ui/Touchable';
 import {Badge} from '../Badge';
 import {FlagRow} from '../FlagRow';
@@ -14,7 +15,6 @@ import {UpcomingBadge} from '../UpcomingBadge';
 import {useDescribeDates} from '../useDescribeDates';
 import {useTripLabel} from '../useTripLabel';
 import {MapCover} from './MapCover';
-import {MapCard} from '../../../ui/MapCard';
 
 interface TripCardProps {
   trip: TripSummary;

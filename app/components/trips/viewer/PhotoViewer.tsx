@@ -6,11 +6,11 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import type {StoredPhoto} from '../../../domain/trips';
 import {FIXED_COLORS, RADIUS, SPACING} from '../../../styles/tokens';
+import {AnnouncedText} from '../../../ui/AnnouncedText';
 import {AppText} from '../../../ui/AppText';
 import {useLayoutSize} from '../../map/useLayoutSize';
 import {PhotoPager} from './PhotoPager';
 import {ViewerButton} from './ViewerButton';
-import {AnnouncedText} from '../../../ui/AnnouncedText';
 
 interface PhotoViewerProps {
   title: string;
