@@ -34,7 +34,12 @@ export function TabNavigator(): ReactElement {
       screenLayout={renderScreenLayout}
       screenOptions={{headerShown: false}}>
       <Tab.Screen name="Map" component={MapScreen} />
-      <Tab.Screen name="Cities" component={CitiesScreen} />
+      <Tab.Screen
+        name="Cities"
+        component={CitiesScreen}
+        // The slowest tab to mount. Its rows render once the cities load, after the map's first frame.
+        options={{lazy: false}}
+      />
       <Tab.Screen name="Trips" component={TripsScreen} />
       <Tab.Screen name="Stats" component={StatsScreen} />
       <Tab.Screen name="Wishlist" component={WishlistScreen} />
