@@ -2,14 +2,17 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import type {ReactElement} from 'react';
+import {useQueryClient} from '@tanstack/react-query';
+import {useState, type ReactElement} from 'react';
 
 import {CitiesScreen} from '../components/cities/CitiesScreen';
 import {MapScreen} from '../components/map/MapScreen';
 import {StatsScreen} from '../components/stats/StatsScreen';
 import {TripsScreen} from '../components/trips/TripsScreen';
 import {WishlistScreen} from '../components/wishlist/WishlistScreen';
+import type {MarkMap} from '../domain/marks';
 import {DeferredMarks} from '../providers/DeferredMarks';
+import {QUERY_KEYS} from '../providers/queryClient';
 import type {TabParamList} from './routes';
 import {TabBar} from './TabBar';
 
@@ -28,6 +31,11 @@ function renderScreenLayout({
 }
 
 export function TabNavigator(): ReactElement {
+  const queryClient = useQueryClient();
+  const [hasCitiesAtStartup] = useState(() =>
+    Boolean(queryClient.getQueryData<MarkMap>(QUERY_KEYS.marks('city'))?.size),
+  );
+
   return (
     <Tab.Navigator
       tabBar={renderTabBar}
@@ -37,8 +45,8 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen
         name="Cities"
         component={CitiesScreen}
-        // The slowest tab to mount. Its rows render once the cities load, after the map's first frame.
-        options={{lazy: false}}
+        // The list is the slowest tab to mount, so it renders right after the map's first frame.
+        options={{lazy: !hasCitiesAtStartup}}
       />
       <Tab.Screen name="Trips" component={TripsScreen} />
       <Tab.Screen name="Stats" component={StatsScreen} />
