@@ -50,6 +50,7 @@ test('scrolling to the end shows the last of 50 cities', async () => {
   const app = await openApp();
   const {page} = app;
   await searchFor(app, 'sant');
+  await page.getByTestId('highlight').first().waitFor();
   const rows = page.getByLabel(/, Not marked$/);
 
   await page.mouse.move(200, 500);
