@@ -25,6 +25,9 @@ import {
 /** No header or row is shorter, in points. */
 const MIN_ITEM_HEIGHT = 50;
 
+/** Scrolling adds items in batches of this size, at least one batch ahead of the viewport. */
+const BATCH_SIZE = 12;
+
 const SCROLL_EVENT_INTERVAL_MS = 50;
 
 interface ResultScrollViewProps {
@@ -63,9 +66,11 @@ export function ResultScrollView({
   const {bottom} = useSafeAreaInsets();
   const {height: windowHeight} = useWindowDimensions();
   const scrollRef = useRef<ScrollView>(null);
-  const [pageSize, setPageSize] = useState(countItemsIn(windowHeight));
-  const [scrolled, setScrolled] = useState({query, pageCount: 1});
-  const pageCount = scrolled.query === query ? scrolled.pageCount : 1;
+  const [viewportCount, setViewportCount] = useState(
+    countItemsIn(windowHeight),
+  );
+  const [added, setAdded] = useState({query, count: 0});
+  const addedCount = added.query === query ? added.count : 0;
   const items = useMemo(
     () => keyByTypeIndex(sections.flatMap(flattenSection)),
     [sections],
@@ -76,10 +81,9 @@ export function ResultScrollView({
   }, [query]);
 
   function handleScroll({contentOffset: {y}}: NativeScrollEvent): void {
-    // The pages above the viewport, the viewport and one page below it.
-    const nextPageCount = y > 0 ? Math.ceil(countItemsIn(y) / pageSize) + 2 : 1;
-    if (nextPageCount > pageCount) {
-      setScrolled({query, pageCount: nextPageCount});
+    const count = (Math.ceil(countItemsIn(y) / BATCH_SIZE) + 1) * BATCH_SIZE;
+    if (y > 0 && count > addedCount) {
+      setAdded({query, count});
     }
   }
 
@@ -89,7 +93,7 @@ export function ResultScrollView({
       ref={scrollRef}
       testID="search-results"
       onLayout={event =>
-        setPageSize(countItemsIn(event.nativeEvent.layout.height))
+        setViewportCount(countItemsIn(event.nativeEvent.layout.height))
       }
       onScroll={event => handleScroll(event.nativeEvent)}
       scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
@@ -102,7 +106,7 @@ export function ResultScrollView({
         paddingBottom: bottomPadding,
       }}>
       {header}
-      {items.slice(0, pageCount * pageSize).map(item => (
+      {items.slice(0, viewportCount + addedCount).map(item => (
         <Item key={item.key} item={item} />
       ))}
     </ScrollView>

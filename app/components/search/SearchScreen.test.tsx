@@ -257,6 +257,17 @@ test('scrolling reaches all 50 cities', async () => {
   expect(getResultRows()).toHaveLength(50);
 });
 
+test('scrolled results stay rendered when the keyboard opens', async () => {
+  await renderSearch();
+  await searchFor('sant');
+  resizeResults(750);
+  scrollResults(2200);
+
+  resizeResults(400);
+
+  expect(getResultRows()).toHaveLength(50);
+});
+
 test('a new query renders one viewport again after scrolling', async () => {
   await renderSearch();
   await searchFor('sant');
