@@ -4,6 +4,7 @@ import type {Locator} from 'playwright-core';
 import {RIGHT_TO_LEFT_MARK} from '../../app/domain/locales';
 import {TEST_EMAIL} from '../../dev/testing/backupDevice';
 import type {AppSession} from './openApp';
+import {openSettings} from './settingsSteps';
 
 /** Returns the last visible element whose text or label is the translation of `key`. */
 export function getByKey({page, t}: AppSession, key: ParseKeys): Locator {
@@ -36,7 +37,7 @@ export function enterMailedCode(app: AppSession): Promise<void> {
 
 /** Starts on a tab as a Pro user and ends in Settings. */
 export async function openSettingsAndSignIn(app: AppSession): Promise<void> {
-  await tapByKey(app, 'topBar.settings');
+  await openSettings(app);
   await tapByKey(app, 'backup.account.signIn');
   await submitEmail(app);
   await enterMailedCode(app);

@@ -16,20 +16,21 @@ import {
   tapByKey,
 } from '../harness/backupSteps';
 import type {AppSession, OpenAppOptions} from '../harness/openApp';
+import {openSettings} from '../harness/settingsSteps';
 import type {Scenario} from './scenario';
 
 const FREE_USER: OpenAppOptions = {profile: 'demo'};
 const PRO_USER: OpenAppOptions = {profile: 'demo', isPro: true};
 
-async function openSettings(app: AppSession): Promise<void> {
-  await tapByKey(app, 'topBar.settings');
+async function openBackupSection(app: AppSession): Promise<void> {
+  await openSettings(app);
   await getByKey(app, 'backup.title').evaluate(element =>
     element.scrollIntoView({block: 'start'}),
   );
 }
 
 async function openEmailScreen(app: AppSession): Promise<void> {
-  await tapByKey(app, 'topBar.settings');
+  await openSettings(app);
   await tapByKey(app, 'backup.account.signIn');
 }
 
@@ -76,8 +77,8 @@ function createSignedInScenario(
 }
 
 export const scenarios: Scenario[] = [
-  {name: 'free', options: FREE_USER, prepare: openSettings},
-  {name: 'signed-out', options: PRO_USER, prepare: openSettings},
+  {name: 'free', options: FREE_USER, prepare: openBackupSection},
+  {name: 'signed-out', options: PRO_USER, prepare: openBackupSection},
   {name: 'email', options: PRO_USER, prepare: openEmailScreen},
   {
     name: 'email-invalid',
@@ -179,7 +180,7 @@ export const scenarios: Scenario[] = [
     name: 'exporting',
     options: FREE_USER,
     async prepare(app) {
-      await openSettings(app);
+      await openBackupSection(app);
       await app.setSwitches({isDatabasePaused: true});
       await tapByKey(app, 'backup.exportArchive');
       await getByKey(app, 'backup.progress.packing').waitFor();
@@ -189,7 +190,7 @@ export const scenarios: Scenario[] = [
     name: 'damaged-file',
     options: FREE_USER,
     async prepare(app) {
-      await openSettings(app);
+      await openBackupSection(app);
       await app.pickFiles(getByKey(app, 'backup.restoreFromFile'), [
         {
           name: 'notes.txt',
@@ -204,7 +205,7 @@ export const scenarios: Scenario[] = [
     name: 'restore-confirmation',
     options: FREE_USER,
     async prepare(app) {
-      await openSettings(app);
+      await openBackupSection(app);
       await app.pickFiles(getByKey(app, 'backup.restoreFromFile'), [
         VERSION_1_ARCHIVE_PATH,
       ]);
