@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {RADIUS} from '../../../styles/tokens';
 import {Touchable} from '../../../ui/Touchable';
@@ -19,17 +19,16 @@ export function PhotoCell({
   onPress,
 }: PhotoCellProps): ReactElement {
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.cell}>
-      <TripPhotoImage localUri={localUri} />
-    </Touchable>
+    <View style={styles.cell}>
+      <Touchable aria-label={label} onPress={onPress} style={styles.photo}>
+        <TripPhotoImage localUri={localUri} />
+      </Touchable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  cell: {
-    aspectRatio: 1,
-    margin: PHOTO_GAP / 2,
-    overflow: 'hidden',
-    borderRadius: RADIUS.md,
-  },
+  // Padding, because Yoga shrinks a view that has both `aspectRatio` and a margin.
+  cell: {padding: PHOTO_GAP / 2},
+  photo: {aspectRatio: 1, overflow: 'hidden', borderRadius: RADIUS.md},
 });
