@@ -73,7 +73,8 @@ const useStyles = createThemedStyles(colors => ({
   },
   message: {
     flexGrow: 1,
-    flexShrink: 1,
+    // With `flexShrink` instead, Yoga would ignore the text's width and never wrap the actions.
+    maxWidth: '100%',
     paddingHorizontal: SPACING.sm,
     paddingVertical: 10,
   },
