@@ -2,6 +2,8 @@ import type {ReactElement} from 'react';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
 
 import {useIsTextLarge} from '../hooks/useIsTextLarge';
+import {useTheme} from '../providers/ThemeProvider';
+import {mixColors} from '../styles/colorMath';
 import {createThemedStyles} from '../styles/createThemedStyles';
 import {MIN_TOUCH_SIZE, RADIUS, SHADOWS, SPACING} from '../styles/tokens';
 import {AppText} from './AppText';
@@ -21,35 +23,40 @@ export function SegmentedControl<Value extends string>({
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const {isDark} = useTheme();
   const isTextLarge = useIsTextLarge();
+  const selectedStyle = isDark ? styles.selectedDark : styles.selectedLight;
   return (
-    <View
-      role="radiogroup"
-      // View flattening would mount the segments beside the group, outside its role.
-      collapsable={false}
-      style={[styles.track, isTextLarge && styles.wrapping, style]}>
-      {options.map(option => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-label={option.label}
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={styles.target}>
-            <View style={[styles.segment, isSelected && styles.selected]}>
-              <AppText
-                variant="captionStrong"
-                color={isSelected ? 'text' : 'textMuted'}
-                maxFontSizeMultiplier={1.5}
-                isCentered>
-                {option.label}
-              </AppText>
-            </View>
-          </Touchable>
-        );
-      })}
+    // Without this column, Yoga would stretch the track to all available width, even beside a sibling.
+    <View style={style}>
+      <View
+        role="radiogroup"
+        // View flattening would mount the segments beside the group, outside its role.
+        collapsable={false}
+        style={[styles.track, isTextLarge && styles.wrapping]}>
+        {options.map(option => {
+          const isSelected = option.value === value;
+          return (
+            <Touchable
+              key={option.value}
+              role="radio"
+              aria-label={option.label}
+              aria-checked={isSelected}
+              onPress={() => onChange(option.value)}
+              style={styles.target}>
+              <View style={[styles.segment, isSelected && selectedStyle]}>
+                <AppText
+                  variant="captionStrong"
+                  color={isSelected ? 'text' : 'textMuted'}
+                  maxFontSizeMultiplier={1.5}
+                  isCentered>
+                  {option.label}
+                </AppText>
+              </View>
+            </Touchable>
+          );
+        })}
+      </View>
     </View>
   );
 }
@@ -77,5 +84,9 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: 14,
     borderRadius: 9,
   },
-  selected: {backgroundColor: colors.surface, boxShadow: SHADOWS.card},
+  selectedLight: {backgroundColor: colors.surface, boxShadow: SHADOWS.card},
+  // In a dark theme, `surface` is darker than the track.
+  selectedDark: {
+    backgroundColor: mixColors(colors.text, colors.surfaceMuted, 0.2),
+  },
 }));
