@@ -16,7 +16,7 @@ const SITE_VISITS = {
 };
 
 async function scrollDown(app: AppSession, distance: number): Promise<void> {
-  await app.page.getByLabel(app.t('cities.add')).waitFor();
+  await app.page.getByRole('button', {name: app.t('cities.add')}).waitFor();
   await app.page.mouse.move(160, 400);
   await app.page.mouse.wheel(0, distance);
 }
@@ -27,7 +27,7 @@ function createAddCityScenario(name: string, countryName: string): Scenario {
     options: {profile: 'demo'},
     prepare: async app => {
       await openFirstResult(app, countryName);
-      await app.tap(app.page.getByLabel(app.t('cities.add')));
+      await app.tap(app.page.getByRole('button', {name: app.t('cities.add')}));
     },
   };
 }
