@@ -9,6 +9,7 @@ import type {ThemeId} from '../../app/styles/theme';
 import {THEMES} from '../../app/styles/themes';
 import {runCleanupTasks} from '../../dev/testing/cleanupTasks';
 import {findControlProblems} from '../harness/controlProblems';
+import {findLayoutDifferences} from '../harness/layoutDifferences';
 import {openApp, type OpenAppOptions} from '../harness/openApp';
 import {writeContactSheet} from './contactSheet';
 import type {Scenario} from './scenario';
@@ -93,7 +94,10 @@ async function captureScenario(
   });
   await scenario.prepare?.(app).catch(error => reportFailure(imagePath, error));
   await captureStableImage(app.page, imagePath);
-  const problems = await findControlProblems(app.page);
+  const problems = [
+    ...(await findControlProblems(app.page)),
+    ...(await findLayoutDifferences(app.page)),
+  ];
   if (problems.length > 0) {
     reportFailure(imagePath, new Error(problems.join('\n')));
   }
