@@ -68,6 +68,7 @@ export function createBrowserPdfViewer(
 
     useEffect(() => {
       const pages = document.createElement('div');
+      pages.style.cssText = 'display: flex; flex-direction: column';
       containerRef.current?.append(pages);
       renderPages(fileSystem.readBlob(path), pages).catch(error =>
         reportError(error),
