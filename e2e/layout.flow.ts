@@ -17,7 +17,7 @@ test('the layout check reports a parent that a growing child stretches in Yoga',
   await page.locator('#root').evaluate(root =>
     root.insertAdjacentHTML(
       'beforeend',
-      `<div style="position: absolute; top: 0; left: 0; width: 300px; display: flex">
+      `<div style="position: absolute; top: 0; left: 0; width: 300px; display: flex; align-items: center">
          <div style="display: flex"><div style="flex-grow: 1; width: 50px; height: 20px"></div></div>
        </div>`,
     ),
