@@ -1,4 +1,11 @@
-import {Align, Direction, Errata, loadYoga, type Node} from 'yoga-layout/load';
+import {
+  Align,
+  Direction,
+  Errata,
+  loadYoga,
+  Unit,
+  type Node,
+} from 'yoga-layout/load';
 
 import {applyStyle} from './applyStyle';
 
@@ -114,6 +121,10 @@ function findDifferences(parent: View, depth = 0): string[] {
       : ['left', 'top', 'width', 'height'];
 
   return parent.children.flatMap(view => {
+    // Yoga grows a view from its `minWidth` and CSS from its content, so only Yoga makes such siblings equal.
+    if (view.node.getMinWidth().unit === Unit.Percent) {
+      return [];
+    }
     const chromiumFrame = getChromiumFrame(view.element, parent.element);
     const yogaFrame = view.node.getComputedLayout();
     const isEqual = keys.every(
