@@ -2,17 +2,14 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import {useQueryClient} from '@tanstack/react-query';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 
 import {CitiesScreen} from '../components/cities/CitiesScreen';
 import {MapScreen} from '../components/map/MapScreen';
 import {StatsScreen} from '../components/stats/StatsScreen';
 import {TripsScreen} from '../components/trips/TripsScreen';
 import {WishlistScreen} from '../components/wishlist/WishlistScreen';
-import type {MarkMap} from '../domain/marks';
 import {DeferredMarks} from '../providers/DeferredMarks';
-import {QUERY_KEYS} from '../providers/queryClient';
 import type {TabParamList} from './routes';
 import {TabBar} from './TabBar';
 
@@ -31,23 +28,13 @@ function renderScreenLayout({
 }
 
 export function TabNavigator(): ReactElement {
-  const queryClient = useQueryClient();
-  const [hasCitiesAtStartup] = useState(() =>
-    Boolean(queryClient.getQueryData<MarkMap>(QUERY_KEYS.marks('city'))?.size),
-  );
-
   return (
     <Tab.Navigator
       tabBar={renderTabBar}
       screenLayout={renderScreenLayout}
       screenOptions={{headerShown: false}}>
       <Tab.Screen name="Map" component={MapScreen} />
-      <Tab.Screen
-        name="Cities"
-        component={CitiesScreen}
-        // The list is the slowest tab to mount, so it renders right after the map's first frame.
-        options={{lazy: !hasCitiesAtStartup}}
-      />
+      <Tab.Screen name="Cities" component={CitiesScreen} />
       <Tab.Screen name="Trips" component={TripsScreen} />
       <Tab.Screen name="Stats" component={StatsScreen} />
       <Tab.Screen name="Wishlist" component={WishlistScreen} />

@@ -5,6 +5,7 @@ import {createSwitches} from '../../../dev/fakes/switches';
 import {CITY_IDS} from '../../../dev/profiles/demoProfile';
 import {searchFor} from '../../../dev/testing/placeSteps';
 import {renderApp} from '../../../dev/testing/renderApp';
+import {renderMap} from '../../../dev/testing/renderMap';
 import {getMarks} from '../../services/storage/markRepository';
 
 const {kyoto, lima, osaka, paris, tokyo} = CITY_IDS;
@@ -18,6 +19,14 @@ async function openCities(cities = {}, countries = {}) {
 function findKyotoRow() {
   return screen.findByLabelText(/^Kyoto, Kyoto/);
 }
+
+test('the rows are mounted before the first visit', async () => {
+  await renderMap('FR', {data: {cities: {[paris]: 'been'}}});
+
+  expect(
+    await screen.findByLabelText(/^Paris, /, {includeHiddenElements: true}),
+  ).not.toBeVisible();
+});
 
 test('a city marked from the empty state appears in the list', async () => {
   const {user} = await openCities();

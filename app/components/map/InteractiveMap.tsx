@@ -21,6 +21,7 @@ import type {StatusFilter} from './mapStatuses';
 import {MapStatusSheet} from './MapStatusSheet';
 import {useMapCamera} from './useMapCamera';
 import {useMapContent} from './useMapContent';
+import {usePreloadCitiesTab} from './usePreloadCitiesTab';
 
 /** A finger that moves farther than this many points is panning. */
 const MAX_TAP_DISTANCE = 10;
@@ -46,6 +47,7 @@ export function InteractiveMap({
   const {device} = useServices();
   const {fontScale} = useWindowDimensions();
   const content = useMapContent(filter);
+  usePreloadCitiesTab(content.cityPoints);
   const [openingCamera] = useState(() =>
     getOpeningCamera(device.getRegionCode(), size),
   );
